@@ -1,0 +1,182 @@
+import { buildPageEntries } from './pageEntries';
+import {
+  buildContentEntry,
+  buildDocumentEntry,
+  buildHospitalEntry,
+} from './recordEntries';
+import { getTerms } from './tokenize';
+
+// Indexing returns to the event loop after this much text, about three pages.
+const BATCH_CHARACTER_COUNT = 8000;
+const ENTRY_OVERHEAD_CHARACTER_COUNT = 200;
+const VOCABULARY_TERM_PATTERN = /^[a-z]{3,30}$/;
+
+function yieldToEventLoop() {
+  return new Promise(resolve => setTimeout(resolve, 0));
+}
+
+function buildEntryDeletion(condition, parameters) {
+  return [
+    [
+      `DELETE FROM entry_text WHERE rowid IN (SELECT id FROM entries WHERE ${condition})`,
+      parameters,
+    ],
+    [`DELETE FROM entries WHERE ${condition}`, parameters],
+  ];
+}
+
+function buildPageSetDeletion(recordId) {
+  return [
+    ...buildEntryDeletion('record_id = ? AND page IS NOT NULL', [recordId]),
+    ['DELETE FROM page_sets WHERE record_id = ?', [recordId]],
+  ];
+}
+
+function buildRecordDeletion(recordIds) {
+  const condition = 'record_id IN (SELECT value FROM json_each(?))';
+  const parameters = [JSON.stringify(recordIds)];
+  return [
+    ...buildEntryDeletion(condition, parameters),
+    [`DELETE FROM page_sets WHERE ${condition}`, parameters],
+  ];
+}
+
+function buildEntryUpsert(entry, knownTerms) {
+  const { recordId, sha256 = null, page = null, text } = entry;
+  const columns = [entry.title, entry.keywords, text].map(getTerms);
+  const newTerms = [];
+  for (const term of columns.flat()) {
+    if (!knownTerms.has(term)) {
+      knownTerms.add(term);
+      newTerms.push(term);
+    }
+  }
+  return [
+    ...(page === null
+      ? buildEntryDeletion('record_id = ? AND page IS NULL', [recordId])
+      : []),
+    [
+      'INSERT INTO entries (record_id, sha256, page, is_listing) VALUES (?, ?, ?, ?)',
+      [recordId, sha256, page, entry.isListing ? 1 : 0],
+    ],
+    [
+      `INSERT INTO entry_text (rowid, title, keywords, body, text)
+       VALUES ((SELECT max(id) FROM entries), ?, ?, ?, ?)`,
+      // SQLite drivers end a string at NUL.
+      [...columns.map(terms => terms.join(' ')), text.replace(/\0/g, ' ')],
+    ],
+    [
+      'INSERT OR IGNORE INTO vocabulary SELECT value FROM json_each(?)',
+      [
+        JSON.stringify(
+          newTerms.filter(term => VOCABULARY_TERM_PATTERN.test(term)),
+        ),
+      ],
+    ],
+  ];
+}
+
+function getPageSetFingerprint({ sha256, pageTexts }) {
+  const characterCount = pageTexts.reduce((sum, text) => sum + text.length, 0);
+  return `${sha256}:${pageTexts.length}:${characterCount}`;
+}
+
+async function selectChangedPageSets(database, documents) {
+  if (documents.length === 0) {
+    return [];
+  }
+  const rows = await database.execute(
+    'SELECT record_id, fingerprint FROM page_sets',
+    [],
+  );
+  const fingerprints = new Map(
+    rows.map(row => [row.record_id, row.fingerprint]),
+  );
+  return documents.filter(
+    document =>
+      fingerprints.get(document.id) !== getPageSetFingerprint(document),
+  );
+}
+
+async function selectAbsentIds(database, records) {
+  const currentIds = new Set(records.map(record => record.id));
+  const rows = await database.execute(
+    'SELECT DISTINCT record_id FROM entries',
+    [],
+  );
+  return rows.map(row => row.record_id).filter(id => !currentIds.has(id));
+}
+
+/**
+ * Writes one sync response in short transactions. Every step is idempotent and
+ * the cursor is written last, so the next sync repairs an interrupted write.
+ */
+export async function writeChanges(database, changes) {
+  const { content = [], hospitals = [], deletedIds = [] } = changes;
+  const documents = (changes.documents ?? []).filter(
+    document => !document.mediaType?.startsWith('image/'),
+  );
+  const records = [...content, ...hospitals, ...documents];
+  // Null `pageTexts` means that the indexed pages are unchanged.
+  const changedDocuments = await selectChangedPageSets(
+    database,
+    documents.filter(document => document.pageTexts),
+  );
+  const totalCount = changedDocuments.reduce(
+    (sum, document) => sum + document.pageTexts.length,
+    records.length,
+  );
+  const knownTerms = new Set();
+  let statements = [];
+  let characterCount = 0;
+  let completedCount = 0;
+
+  async function commitBatch() {
+    await database.executeBatch(statements);
+    statements = [];
+    characterCount = 0;
+    changes.onProgress?.({ completedCount, totalCount });
+  }
+
+  async function addEntry(entry) {
+    statements.push(...buildEntryUpsert(entry, knownTerms));
+    characterCount += entry.text.length + ENTRY_OVERHEAD_CHARACTER_COUNT;
+    completedCount += 1;
+    if (characterCount >= BATCH_CHARACTER_COUNT) {
+      await commitBatch();
+      await yieldToEventLoop();
+    }
+  }
+
+  for (const item of content) {
+    await addEntry(buildContentEntry(item));
+  }
+  for (const hospital of hospitals) {
+    await addEntry(buildHospitalEntry(hospital));
+  }
+  for (const document of documents) {
+    await addEntry(buildDocumentEntry(document));
+  }
+  for (const document of changedDocuments) {
+    statements.push(...buildPageSetDeletion(document.id));
+    for (const entry of buildPageEntries(document)) {
+      await addEntry(entry);
+    }
+    statements.push([
+      'INSERT INTO page_sets (record_id, fingerprint) VALUES (?, ?)',
+      [document.id, getPageSetFingerprint(document)],
+    ]);
+  }
+  const removedIds = changes.isFullSync
+    ? await selectAbsentIds(database, records)
+    : deletedIds;
+  statements.push(...buildRecordDeletion(removedIds), [
+    // Only a full sync may create the cursor: a delta written into an index
+    // that was lost meanwhile must not make that index look complete.
+    changes.isFullSync
+      ? "INSERT OR REPLACE INTO settings (value, name) VALUES (?, 'cursor')"
+      : "UPDATE settings SET value = ? WHERE name = 'cursor'",
+    [changes.cursor],
+  ]);
+  await commitBatch();
+}
