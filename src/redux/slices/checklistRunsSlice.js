@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const checklistRunsSlice = createSlice({
+  name: 'checklistRuns',
+  initialState: {},
+  reducers: {},
+});

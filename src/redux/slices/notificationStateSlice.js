@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const notificationStateSlice = createSlice({
+  name: 'notificationState',
+  initialState: {},
+  reducers: {},
+});

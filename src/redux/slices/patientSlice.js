@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const patientSlice = createSlice({
+  name: 'patient',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const readingPositionsSlice = createSlice({
+  name: 'readingPositions',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const recentItemsSlice = createSlice({
+  name: 'recentItems',
+  initialState: {},
+  reducers: {},
+});

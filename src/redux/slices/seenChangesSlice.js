@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const seenChangesSlice = createSlice({
+  name: 'seenChanges',
+  initialState: {},
+  reducers: {},
+});

@@ -1,0 +1,7 @@
+import { createSlice } from '@reduxjs/toolkit';
+
+export const timersSlice = createSlice({
+  name: 'timers',
+  initialState: {},
+  reducers: {},
+});
