@@ -1,0 +1,197 @@
+const { randomUUID } = require('node:crypto');
+const { DEMO_NOTICE, getDemoId } = require('./builders');
+const { CARDIAC_TRAUMA_PROTOCOLS } = require('./cardiacTraumaProtocols');
+const { CHECKLISTS } = require('./checklists');
+const { EQUIPMENT_GUIDES } = require('./equipment');
+const { HOSPITALS } = require('./hospitals');
+const { buildUpload, createHttpClient } = require('./httpClient');
+const {
+  ILLUSTRATION_NAMES,
+  createIllustrationPng,
+} = require('./illustrations');
+const { DEMO_LOGINS } = require('./logins');
+const {
+  MUTUAL_AID_PLAN,
+  PROTOCOL_MANUAL,
+  createManualPdf,
+} = require('./manuals');
+const { MEDICAL_PROTOCOLS } = require('./medicalProtocols');
+const { MEDICATIONS } = require('./medications');
+const { PROCEDURES } = require('./procedures');
+const { SOPS } = require('./sops');
+
+const ORGANIZATION_NAME = 'Cedar County Fire Rescue';
+const HTTP_CONFLICT = 409;
+
+// Medications precede the protocols that link to them.
+const CONTENT_ITEMS = [
+  ...MEDICATIONS,
+  ...PROCEDURES,
+  ...CHECKLISTS,
+  ...EQUIPMENT_GUIDES,
+  ...SOPS,
+  ...CARDIAC_TRAUMA_PROTOCOLS,
+  ...MEDICAL_PROTOCOLS,
+];
+
+const OTHER_CREW_NAMES = ['Priya Raman', 'Marcus Bell', 'Elena Sokolov'];
+
+const NOTIFICATIONS = [
+  {
+    title: 'Welcome to the demo department',
+    body: `Everything here is fictional. ${DEMO_NOTICE}`,
+  },
+  {
+    title: 'Mayday drill on Thursday',
+    body: 'All shifts, 09:00 at the training tower. Read the SOP first.',
+    targetItemId: getDemoId('Mayday'),
+  },
+  {
+    title: 'Lakeview CT is down until Friday',
+    body: 'Take stroke alerts to Cedar Regional or Northgate.',
+    targetItemId: getDemoId('Stroke'),
+  },
+];
+
+async function registerAccount(apiUrl, login, displayName) {
+  const { sessionToken } = await createHttpClient(apiUrl)(
+    'POST',
+    '/auth/register',
+    { ...login, displayName },
+  );
+  return createHttpClient(apiUrl, sessionToken);
+}
+
+async function uploadManual(sendRequest, manual) {
+  const { title, fileName, mode } = manual;
+  const { bytes, rangesByChapter } = await createManualPdf(
+    manual,
+    ORGANIZATION_NAME,
+  );
+  const { id, sha256 } = await sendRequest(
+    'POST',
+    '/documents',
+    buildUpload({
+      bytes,
+      fileName,
+      mediaType: 'application/pdf',
+      title,
+      mode,
+      status: 'published',
+    }),
+  );
+  return chapter => ({ documentId: id, sha256, ...rangesByChapter[chapter] });
+}
+
+async function uploadIllustrations(sendRequest) {
+  const entries = ILLUSTRATION_NAMES.map(async name => {
+    const { id } = await sendRequest(
+      'POST',
+      '/images',
+      buildUpload({
+        bytes: createIllustrationPng(name),
+        fileName: `${name}.png`,
+        mediaType: 'image/png',
+      }),
+    );
+    return [name, id];
+  });
+  return Object.fromEntries(await Promise.all(entries));
+}
+
+async function createContent(sendRequest) {
+  const [getChapterRange, imageIdsByName] = await Promise.all([
+    uploadManual(sendRequest, PROTOCOL_MANUAL),
+    uploadIllustrations(sendRequest),
+    uploadManual(sendRequest, MUTUAL_AID_PLAN),
+  ]);
+  const resolveImage = ({ image, ...fields }) => ({
+    ...fields,
+    imageDocId: imageIdsByName[image],
+  });
+
+  for (const { manualChapter, body, steps, ...fields } of CONTENT_ITEMS) {
+    await sendRequest('POST', '/content', {
+      ...fields,
+      steps: steps.map(resolveImage),
+      body: {
+        ...body,
+        sections: body.sections.map(resolveImage),
+        documentRanges: manualChapter ? [getChapterRange(manualChapter)] : [],
+      },
+    });
+  }
+}
+
+/** Pins Medical items only, so that Operations shows the empty state. */
+async function createPins(sendRequest, hospitalId) {
+  const targets = [
+    ['content', getDemoId('Seizure')],
+    ['content', getDemoId('Epinephrine')],
+    ['tool', 'race'],
+    ['hospital', hospitalId],
+  ];
+  for (const [position, [targetType, targetId]] of targets.entries()) {
+    await sendRequest('PUT', `/pins/${randomUUID()}`, {
+      mode: 'medical',
+      targetType,
+      targetId,
+      position,
+    });
+  }
+}
+
+/**
+ * Creates the fictional Cedar County Fire Rescue through the HTTP API.
+ *
+ * @returns {Promise<boolean>} false when the demo admin already exists, in which case nothing changes.
+ */
+async function seedDemoOrganization(apiUrl) {
+  let sendAdminRequest;
+  try {
+    sendAdminRequest = await registerAccount(
+      apiUrl,
+      DEMO_LOGINS.admin,
+      'Dana Whitfield',
+    );
+  } catch (error) {
+    if (error.status === HTTP_CONFLICT) {
+      return false;
+    }
+    throw error;
+  }
+  const { organization } = await sendAdminRequest('POST', '/organizations', {
+    name: ORGANIZATION_NAME,
+  });
+
+  const addMember = async (login, displayName) => {
+    const sendRequest = await registerAccount(apiUrl, login, displayName);
+    await sendRequest('POST', '/join', { inviteCode: organization.inviteCode });
+    return sendRequest;
+  };
+
+  await createContent(sendAdminRequest);
+  const hospitals = await Promise.all(
+    HOSPITALS.map(hospital => sendAdminRequest('POST', '/hospitals', hospital)),
+  );
+  const [sendMemberRequest] = await Promise.all([
+    addMember(DEMO_LOGINS.member, 'Sam Ortega'),
+    ...OTHER_CREW_NAMES.map(name =>
+      addMember(
+        {
+          email: `${name.toLowerCase().replace(' ', '.')}@example.com`,
+          password: DEMO_LOGINS.member.password,
+        },
+        name,
+      ),
+    ),
+  ]);
+  await createPins(sendAdminRequest, hospitals[0].id);
+  await createPins(sendMemberRequest, hospitals[0].id);
+  for (const notification of NOTIFICATIONS) {
+    await sendAdminRequest('POST', '/notifications', notification);
+  }
+  return true;
+}
+
+module.exports = { seedDemoOrganization };
