@@ -1,0 +1,14 @@
+export * from './airway';
+export * from './burns';
+export { roundToPlaces } from './decimal';
+export { calculateDose } from './dose';
+export * from './doseRow';
+export * from './doseText';
+export * from './fireground';
+export * from './flowRates';
+export * from './format';
+export * from './measures';
+export * from './parse';
+export * from './pediatrics';
+export { isInRange, parseInRange, RANGES } from './ranges';
+export * from './scores';
