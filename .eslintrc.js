@@ -84,6 +84,8 @@ module.exports = {
     'react/react-in-jsx-scope': 'off',
     'react-native/no-color-literals': 'error',
     'react-native-a11y/has-accessibility-hint': 'off',
+    // Touchable supplies its own role, which this rule cannot see.
+    'react-native-a11y/has-valid-accessibility-descriptors': 'off',
   },
   overrides: [
     ...LAYERS.map(createLayerOverride),
