@@ -1,0 +1,11 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+
+export function Divider() {
+  const { colors } = useTheme();
+  return <View style={[styles.line, { backgroundColor: colors.divider }]} />;
+}
+
+const styles = StyleSheet.create({
+  line: { height: 1 },
+});

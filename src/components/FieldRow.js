@@ -1,0 +1,25 @@
+import { Children } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { spacing } from '../styles';
+
+const STACKING_FONT_SCALE = 1.5;
+
+/** Lays buttons or fields side by side at equal widths, and stacks them under large text. */
+export function FieldRow({ children }) {
+  const isStacked = useWindowDimensions().fontScale >= STACKING_FONT_SCALE;
+  return (
+    <View style={[styles.container, !isStacked && styles.row]}>
+      {Children.toArray(children).map(child => (
+        <View key={child.key} style={!isStacked && styles.cell}>
+          {child}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.md },
+  row: { flexDirection: 'row' },
+  cell: { flex: 1 },
+});

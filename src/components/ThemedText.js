@@ -1,0 +1,19 @@
+import { Text } from 'react-native';
+import { useTheme } from '../hooks/useTheme';
+import { textVariants } from '../styles';
+
+/** All text in the app. `variant` is a key of textVariants; `color` is a theme token. */
+export function ThemedText({
+  variant = 'body',
+  color = 'text',
+  style,
+  ...textProps
+}) {
+  const { colors } = useTheme();
+  return (
+    <Text
+      style={[textVariants[variant], { color: colors[color] }, style]}
+      {...textProps}
+    />
+  );
+}
