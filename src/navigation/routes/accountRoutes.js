@@ -1,0 +1,5 @@
+export const tabRoutes = {};
+
+export const stackRoutes = {};
+
+export const adminRoutes = {};

@@ -1,0 +1,3 @@
+export const tabRoutes = {};
+
+export const stackRoutes = {};

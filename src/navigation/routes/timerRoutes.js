@@ -1,0 +1,3 @@
+export const stackRoutes = {};
+
+export const adminRoutes = {};

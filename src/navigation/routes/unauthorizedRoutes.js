@@ -1,0 +1,4 @@
+/** The first route of each group is its initial screen. */
+export const signedOutRoutes = {};
+
+export const joinRoutes = {};
