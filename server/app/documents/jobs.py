@@ -1,0 +1,3 @@
+from app.scheduler import Job
+
+JOBS: list[Job] = []
