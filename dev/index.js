@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import { App } from '../App';
+import { navigationRef } from '../src/navigation/navigationRef';
+import { createBrowserServices } from './services/browser/createBrowserServices';
+import { signInDevice } from './signInDevice';
+
+// dev/public/bootstrap.js fills `window.preview`. Playwright adds `tokens` to
+// it, and reads `services` and `navigationRef` from it.
+async function startPreview({ apiUrl, sqlite, tokens }) {
+  const services = createBrowserServices({ apiUrl, sqlite });
+  if (tokens) {
+    await signInDevice(services, tokens);
+  }
+  Object.assign(window.preview, { services, navigationRef });
+  registerRootComponent(() => <App services={services} />);
+}
+
+startPreview(window.preview);

@@ -1,0 +1,21 @@
+const { spawnSync } = require('node:child_process');
+const { createMissingDatabase } = require('./database');
+const { getPythonPath } = require('./python');
+const { runScript } = require('./SetupError');
+const { SERVER_DIRECTORY, readEnvironment } = require('./settings');
+
+// pytest creates databases of its own on the server that DATABASE_URL names.
+runScript(async () => {
+  const { DATABASE_URL } = readEnvironment();
+  await createMissingDatabase(DATABASE_URL);
+  const { status } = spawnSync(
+    getPythonPath(),
+    ['-m', 'pytest', ...process.argv.slice(2)],
+    {
+      cwd: SERVER_DIRECTORY,
+      env: { ...process.env, DATABASE_URL },
+      stdio: 'inherit',
+    },
+  );
+  process.exitCode = status ?? 1;
+});

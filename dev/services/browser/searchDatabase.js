@@ -1,0 +1,80 @@
+const SNAPSHOT_KEY = 'database';
+const READ_STATEMENT = /^\s*(SELECT|WITH)\b/i;
+
+function deserializeDatabase({ capi, wasm }, database, bytes) {
+  const resultCode = capi.sqlite3_deserialize(
+    database.pointer,
+    'main',
+    wasm.allocFromTypedArray(bytes),
+    BigInt(bytes.length),
+    BigInt(bytes.length),
+    capi.SQLITE_DESERIALIZE_FREEONCLOSE | // eslint-disable-line no-bitwise
+      capi.SQLITE_DESERIALIZE_RESIZEABLE,
+  );
+  database.checkRc(resultCode);
+}
+
+function executeStatement(database, sql, parameters = []) {
+  return database.exec({
+    sql,
+    bind: parameters.length > 0 ? parameters : undefined,
+    rowMode: 'object',
+    returnValue: 'resultRows',
+  });
+}
+
+/**
+ * SQLite in memory, copied to `storage` after each write. SQLite's own browser
+ * persistence needs response headers that Metro does not send.
+ */
+export function createBrowserSearchDatabase(sqlite, storage) {
+  let pendingDatabase = null;
+
+  async function loadDatabase() {
+    const [bytes] = await storage.getMany([SNAPSHOT_KEY]);
+    const database = new sqlite.oo1.DB();
+    if (bytes?.length > 0) {
+      deserializeDatabase(sqlite, database, bytes);
+    }
+    return database;
+  }
+
+  function openDatabase() {
+    pendingDatabase ??= loadDatabase();
+    return pendingDatabase;
+  }
+
+  function saveDatabase(database) {
+    const bytes = sqlite.capi.sqlite3_js_db_export(database.pointer);
+    return storage.setMany([[SNAPSHOT_KEY, bytes]]);
+  }
+
+  return {
+    async execute(sql, parameters) {
+      const database = await openDatabase();
+      const rows = executeStatement(database, sql, parameters);
+      if (!READ_STATEMENT.test(sql)) {
+        await saveDatabase(database);
+      }
+      return rows;
+    },
+    async executeBatch(statements) {
+      const database = await openDatabase();
+      database.transaction(() => {
+        for (const [sql, parameters] of statements) {
+          executeStatement(database, sql, parameters);
+        }
+      });
+      await saveDatabase(database);
+    },
+    async reset() {
+      const previousDatabase = openDatabase();
+      pendingDatabase = previousDatabase.then(async database => {
+        database.close();
+        await storage.clear();
+        return loadDatabase();
+      });
+      await pendingDatabase;
+    },
+  };
+}

@@ -1,0 +1,3 @@
+const { createPlaywrightConfig } = require('../support/playwrightConfig');
+
+module.exports = createPlaywrightConfig('preview', [{ name: 'preview' }]);

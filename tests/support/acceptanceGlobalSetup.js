@@ -1,0 +1,5 @@
+const { startSharedServer } = require('./sharedServer');
+
+module.exports = async function startAcceptanceServer() {
+  global.acceptanceServer = await startSharedServer();
+};

@@ -1,0 +1,3 @@
+module.exports = async function stopAcceptanceServer() {
+  await global.acceptanceServer.stop();
+};

@@ -1,0 +1,10 @@
+import * as components from '../../dev/services/memory/components';
+import { createMemoryServices } from '../../dev/services/memory/createMemoryServices';
+import { createFakePushService } from '../../dev/services/pushService';
+
+/** createMemoryServices, plus the components and the push service that `App` needs. */
+export function createTestServices(options) {
+  const { services, controls } = createMemoryServices(options);
+  const pushService = createFakePushService({ config: services.config });
+  return { services: { ...services, ...components, pushService }, controls };
+}
