@@ -1,4 +1,5 @@
 <!doctype html>
+<!-- No body tag: Expo would append a script to it that loads the phone entry. -->
 <html lang="en">
   <head>
     <meta charset="utf-8" />
@@ -8,7 +9,5 @@
     <link rel="stylesheet" href="/preview.css" />
     <script type="module" src="/bootstrap.js"></script>
   </head>
-  <body>
-    <div id="root"></div>
-  </body>
+  <div id="root"></div>
 </html>
