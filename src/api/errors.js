@@ -10,14 +10,17 @@ export class ApiError extends Error {
    * @param {number} [details.status] Absent when no reply arrived.
    * @param {Record<string, string>} [details.fields] User text by field path.
    * @param {string} [details.serverCode] The code in the body of a 5xx.
+   * @param {object} [details.config] The axios request.
    */
-  constructor({ code, message, status, fields, serverCode }) {
+  constructor({ code, message, status, fields, serverCode, config }) {
     super(message);
     this.name = 'ApiError';
     this.code = code;
     this.status = status;
     this.fields = fields ?? {};
     this.serverCode = serverCode;
+    // Not enumerable, so a logged error shows no token or request body.
+    Object.defineProperty(this, 'config', { value: config });
   }
 }
 
@@ -49,7 +52,26 @@ const TEXT_BY_CODE = {
   membership_not_found: 'Join an organization to continue.',
   not_found: 'This item was removed.',
   rate_limited: 'Too many tries. Wait a few minutes and try again.',
-  payload_too_large: 'That is too large to send.',
+  payload_too_large: 'This is too large to save. Shorten it and try again.',
+  file_too_large:
+    'This file is too large. PDFs can be up to 25 MB, images 15 MB and spreadsheets 5 MB.',
+  not_a_pdf: 'This file is not a PDF. Choose a PDF file.',
+  pdf_damaged:
+    'This PDF is damaged or incomplete and does not open. Download or export it again.',
+  pdf_password_required:
+    'This PDF needs a password to open. Save a copy without the password and upload that.',
+  pdf_too_many_pages:
+    'This PDF has more than 2,000 pages. Divide it into smaller files.',
+  file_too_complex:
+    'This file is too complex to read. Export it again and upload the new copy.',
+  not_an_image: 'Choose a JPEG, PNG or WebP image.',
+  image_damaged: 'This image is damaged and does not open.',
+  image_too_many_pixels:
+    'This image is larger than 64 megapixels. Choose a smaller one.',
+  document_in_use:
+    'An item in your library uses this file. Remove it from that item first.',
+  ranges_review_required:
+    'Items open at pages of this PDF. Replace it under Admin, PDFs, where you can check their pages.',
   storage_failed:
     'This phone could not save. Free up some storage, then sync again.',
   keychain_failed: 'Unlock this phone, then try again.',

@@ -1,10 +1,8 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { mapCollections } from '../../storage/collections';
+import { EMPTY_LIBRARY } from '../../storage/libraryCache';
 import { applyPendingAcknowledgements } from '../../sync/outbox';
 import { changesCommitted, libraryOpened } from '../actions';
 import { selectOutboxEntries } from './outboxSlice';
-
-const EMPTY_RECORDS = mapCollections(() => ({}));
 
 /**
  * Holds the server's records as `{[collection]: {[id]: record}}`.
@@ -13,7 +11,7 @@ const EMPTY_RECORDS = mapCollections(() => ({}));
  */
 export const librarySlice = {
   reducerPath: 'library',
-  reducer: (state = EMPTY_RECORDS, action) =>
+  reducer: (state = EMPTY_LIBRARY.records, action) =>
     libraryOpened.match(action) || changesCommitted.match(action)
       ? action.payload.records
       : state,

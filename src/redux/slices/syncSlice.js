@@ -1,4 +1,5 @@
 import { createSelector, createSlice } from '@reduxjs/toolkit';
+import { EMPTY_LIBRARY } from '../../storage/libraryCache';
 import { changesCommitted, libraryOpened } from '../actions';
 import { selectCachedFileHashes } from './filesSlice';
 import { selectDocuments } from './librarySlice';
@@ -6,8 +7,7 @@ import { selectDocuments } from './librarySlice';
 export const syncSlice = createSlice({
   name: 'sync',
   initialState: {
-    /** @type {import('../../storage/libraryCache').Checkpoint} */
-    checkpoint: { cursor: null, lastSyncedAt: null, doorCodeKeyId: null },
+    checkpoint: EMPTY_LIBRARY.checkpoint,
     isPulling: false,
     isDownloading: false,
     isOffline: false,

@@ -1,0 +1,5 @@
+import { useStore } from 'react-redux';
+
+export function useSearchIndex() {
+  return useStore().dependencies.searchIndex;
+}
