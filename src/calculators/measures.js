@@ -1,5 +1,6 @@
+import { formatCount } from '../utils/text';
 import { Decimal, roundToPlaces } from './decimal';
-import { formatNumber, formatQuantity } from './format';
+import { formatQuantity } from './format';
 import { parseInRange, RANGES } from './ranges';
 
 const KG_PER_LB = 0.45359237;
@@ -48,6 +49,14 @@ export function convertCmToInches(lengthCm) {
   return Decimal(lengthCm).div(CM_PER_INCH);
 }
 
+export function convertKgToLb(weightKg) {
+  return Decimal(weightKg).div(KG_PER_LB).toNumber();
+}
+
+export function convertMonthsToDays(ageMonths) {
+  return Math.round(ageMonths * DAYS_PER_MONTH);
+}
+
 export function getCompletedYears(ageMonths) {
   return Math.floor(ageMonths / 12);
 }
@@ -57,8 +66,8 @@ export function formatKilograms(weightKg) {
 }
 
 export function formatPounds(weightKg) {
-  const pounds = Decimal(weightKg).div(KG_PER_LB);
-  return formatQuantity(roundToPlaces(pounds, pounds.lt(20) ? 1 : 0), 'lb');
+  const pounds = convertKgToLb(weightKg);
+  return formatQuantity(roundToPlaces(pounds, pounds < 20 ? 1 : 0), 'lb');
 }
 
 /** Kilograms to the gram, so that a formula can be checked by hand. */
@@ -66,14 +75,10 @@ export function formatFormulaWeight(weightKg) {
   return formatQuantity(roundToPlaces(weightKg, 3), 'kg');
 }
 
-function formatCount(count, noun) {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
-
 /** `6 days`, `18 months`, `4 years`, `4 years 6 months`. */
 export function formatAge(ageMonths) {
   if (ageMonths < 1) {
-    return formatCount(Math.round(ageMonths * DAYS_PER_MONTH), 'day');
+    return formatCount(convertMonthsToDays(ageMonths), 'day');
   }
   const monthCount = Math.floor(ageMonths);
   if (monthCount < 24 && monthCount !== 12) {

@@ -85,7 +85,7 @@ function formatRangeError(value, { min, max, unit, excludesMin, isInteger }) {
  */
 export function parseInRange(text, range) {
   const value = parseDecimal(text);
-  if (value === null) {
+  if (value === null && (text ?? '').trim() !== '') {
     return { value: null, error: getDecimalError(text) };
   }
   return isInRange(value, range)

@@ -1,0 +1,127 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ThemedText, Touchable } from '..';
+import { useSurfaceColor } from '../../hooks/useSurfaceColor';
+import { useTheme } from '../../hooks/useTheme';
+import { radius, sizes, spacing } from '../../styles';
+
+// The screen's gutters plus a card's padding.
+const HORIZONTAL_INSET = 4 * spacing.lg;
+
+function ChoiceTile({ option, isSelected, isRadio, onPress }) {
+  const { colors } = useTheme();
+  const surfaceColor = useSurfaceColor();
+  return (
+    <Touchable
+      role={isRadio ? 'radio' : 'button'}
+      aria-checked={isRadio ? isSelected : undefined}
+      aria-label={
+        option.label ??
+        [option.title, option.caption].filter(Boolean).join(', ')
+      }
+      onPress={onPress}
+      style={[
+        styles.tile,
+        {
+          backgroundColor: isSelected ? colors.accentTint : surfaceColor,
+          borderColor: isSelected ? colors.accentBorder : colors.divider,
+        },
+      ]}
+    >
+      {option.swatchColor ? (
+        <View
+          style={[
+            styles.swatch,
+            {
+              backgroundColor: option.swatchColor,
+              borderColor: colors.outline,
+            },
+          ]}
+        />
+      ) : null}
+      <ThemedText variant="heading" style={styles.text}>
+        {option.title}
+      </ThemedText>
+      {option.caption ? (
+        <ThemedText
+          variant={isSelected ? 'secondaryBold' : 'secondary'}
+          style={[styles.text, styles.caption]}
+        >
+          {option.caption}
+        </ThemedText>
+      ) : null}
+    </Touchable>
+  );
+}
+
+/**
+ * Large tiles for `options` of `{value, title, caption?, label?, swatchColor?}`.
+ * With `value` (null for none) it is a radio group, and without it a set of
+ * buttons. It drops columns until each tile has `minTileWidth` at the current
+ * text size.
+ */
+export function ChoiceGrid({
+  label,
+  options,
+  value,
+  maxColumnCount = 3,
+  minTileWidth = 76,
+  onSelect,
+}) {
+  const { width, fontScale } = useWindowDimensions();
+  const fittingColumnCount = Math.floor(
+    (width - HORIZONTAL_INSET + spacing.sm) /
+      (minTileWidth * fontScale + spacing.sm),
+  );
+  const columnCount = Math.max(1, Math.min(maxColumnCount, fittingColumnCount));
+  const rowCount = Math.ceil(options.length / columnCount);
+  const rowLength = Math.ceil(options.length / rowCount);
+  const isRadio = value !== undefined;
+
+  return (
+    <View
+      role={isRadio ? 'radiogroup' : 'group'}
+      aria-label={label}
+      style={styles.grid}
+    >
+      {Array.from({ length: rowCount }, (_, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          {options
+            .slice(rowIndex * rowLength, (rowIndex + 1) * rowLength)
+            .map(option => (
+              <ChoiceTile
+                key={option.value}
+                option={option}
+                isRadio={isRadio}
+                isSelected={option.value === value}
+                onPress={() => onSelect(option.value)}
+              />
+            ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: spacing.sm },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  tile: {
+    flex: 1,
+    minHeight: sizes.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: 2,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderRadius: radius.chip,
+  },
+  swatch: {
+    width: '80%',
+    height: 16,
+    marginBottom: spacing.xs,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: 5,
+  },
+  text: { textAlign: 'center' },
+  caption: { fontSize: 13, lineHeight: 18 },
+});

@@ -1,0 +1,232 @@
+import { useNavigation } from '@react-navigation/native';
+import Calculator from 'lucide-react-native/icons/calculator';
+import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import { StyleSheet, View } from 'react-native';
+import { Notice, ThemedIcon, ThemedText, Touchable } from '..';
+import {
+  formatConcentration,
+  formatDose,
+  formatDoseCriteria,
+  formatDoseRule,
+  formatRoute,
+  getDoseApplicability,
+  isDoseRowSupported,
+} from '../../calculators';
+import { usePatient } from '../../hooks/usePatient';
+import { usePreviousDoseRow } from '../../hooks/usePreviousDoseRow';
+import { useTheme } from '../../hooks/useTheme';
+import { radius, sizes, spacing } from '../../styles';
+import { AddAgeButton } from '../patient/AddAgeButton';
+import { DoseChangeNotice } from './DoseChangeNotice';
+import { formatMismatch, UNSUPPORTED_DOSE_MESSAGE } from './doseDescriptions';
+
+const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
+
+function ChipTitle({ medication, doseRow, showsMedicationName }) {
+  const navigation = useNavigation();
+  return (
+    <View style={styles.title}>
+      {showsMedicationName && (
+        <Touchable
+          role="link"
+          onPress={() =>
+            navigation.navigate('ContentDetail', { id: medication.id })
+          }
+          style={styles.nameTarget}
+        >
+          <ThemedText variant="bodyBold" style={styles.name}>
+            {medication.title}
+          </ThemedText>
+        </Touchable>
+      )}
+      <View style={styles.route}>
+        <ThemedText variant="bodyBold">{formatRoute(doseRow.route)}</ThemedText>
+      </View>
+    </View>
+  );
+}
+
+function ChipBody({ medication, doseRow, note, showsMedicationName, badge }) {
+  const { colors } = useTheme();
+  const navigation = useNavigation();
+  const { patient, expiredPatient } = usePatient();
+  const previousRow = usePreviousDoseRow(doseRow);
+  const applicability = patient && getDoseApplicability(doseRow, patient);
+  const doseText =
+    applicability === 'applicable' && formatDose(doseRow, patient.weightKg);
+  const isExcluded = applicability === 'notApplicable';
+  const ruleText = formatDoseRule(doseRow);
+  const warnings = [
+    ...(doseText ? doseText.notes.map(({ text }) => text) : []),
+    applicability === 'ageRequired' && 'This dose depends on age',
+    expiredPatient && 'Confirm the patient to see the dose',
+  ].filter(Boolean);
+
+  return (
+    <View
+      style={[
+        styles.chip,
+        {
+          backgroundColor: isExcluded ? colors.card : colors.accentTint,
+          borderColor: isExcluded ? colors.divider : colors.accentBorder,
+        },
+      ]}
+    >
+      {/* Lies under the content, because the name is a pressable of its own. */}
+      <Touchable
+        aria-label={`Calculate ${medication.title} ${formatRoute(doseRow.route)}, ${formatDoseCriteria(doseRow)}, ${ruleText}`}
+        onPress={() =>
+          navigation.navigate('Tool', {
+            toolId: 'dose',
+            medicationId: medication.id,
+            doseRowId: doseRow.id,
+          })
+        }
+        style={StyleSheet.absoluteFill}
+      />
+      <View style={styles.columns}>
+        <View style={styles.ruleColumn}>
+          <ChipTitle {...{ medication, doseRow, showsMedicationName }} />
+          <View style={styles.inert}>
+            <ThemedText
+              variant={patient ? 'secondary' : 'heading'}
+              color={patient ? 'textMuted' : 'doseText'}
+            >
+              {ruleText}
+            </ThemedText>
+          </View>
+        </View>
+        <View style={styles.doseColumn}>
+          {doseText ? (
+            <ThemedText variant="dose" color="doseText" style={styles.figure}>
+              {doseText.amountText}
+            </ThemedText>
+          ) : (
+            !patient && <ThemedIcon icon={Calculator} color="accentText" />
+          )}
+          {doseText?.preparationText ? (
+            <ThemedText
+              variant="secondaryBold"
+              color="doseText"
+              style={styles.figure}
+            >
+              {doseText.preparationText}
+            </ThemedText>
+          ) : null}
+        </View>
+      </View>
+      <View style={styles.details}>
+        <ThemedText variant="secondary" color="textMuted">
+          {joinParts(
+            formatDoseCriteria(doseRow),
+            doseRow.indication,
+            !patient && formatConcentration(doseRow),
+          )}
+        </ThemedText>
+        {isExcluded && (
+          <ThemedText variant="secondaryBold" color="textMuted">
+            {formatMismatch(doseRow, patient)}
+          </ThemedText>
+        )}
+        {warnings.map(warning => (
+          <ThemedText key={warning} variant="secondaryBold" color="warning">
+            {warning}
+          </ThemedText>
+        ))}
+        {[...new Set([doseRow.note, note])].filter(Boolean).map(noteText => (
+          <ThemedText key={noteText} variant="secondary">
+            {noteText}
+          </ThemedText>
+        ))}
+        {badge ? <View style={styles.badge}>{badge}</View> : null}
+        {previousRow && <DoseChangeNotice previousRow={previousRow} />}
+      </View>
+      {applicability === 'ageRequired' && (
+        <View style={styles.action}>
+          <AddAgeButton patient={patient} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+/**
+ * A dose row: its rule, and the current patient's dose where the row applies.
+ * The drug name opens the medication, and the rest opens the calculator.
+ *
+ * @param {object} props
+ * @param {object} [props.medication] Absent when it is not in the cache.
+ * @param {object} [props.doseRow] Absent when the medication no longer has it.
+ * @param {string} [props.note] The note of a protocol's link.
+ * @param {boolean} [props.showsMedicationName] False on the medication's own
+ *   page, which is the only place that shows a draft's doses.
+ * @param {React.ReactNode} [props.badge]
+ */
+export function DoseChip({ showsMedicationName = true, ...bodyProps }) {
+  const { medication, doseRow } = bodyProps;
+  const isUnpublished = showsMedicationName && medication?.status === 'draft';
+  if (!medication || !doseRow || isUnpublished) {
+    return (
+      <Notice
+        tone="neutral"
+        icon={CircleSlash}
+        message="Medication not available"
+      />
+    );
+  }
+  if (!isDoseRowSupported(doseRow)) {
+    return (
+      <Notice message={`${medication.title}: ${UNSUPPORTED_DOSE_MESSAGE}`} />
+    );
+  }
+  return <ChipBody showsMedicationName={showsMedicationName} {...bodyProps} />;
+}
+
+// Grows the name's touch target to 48 without moving the text.
+const NAME_OVERHANG = (sizes.touchTarget - 22) / 2;
+
+const styles = StyleSheet.create({
+  chip: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderRadius: radius.control,
+  },
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  ruleColumn: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 130,
+    pointerEvents: 'box-none',
+  },
+  doseColumn: {
+    maxWidth: '100%',
+    marginLeft: 'auto',
+    alignItems: 'flex-end',
+    pointerEvents: 'none',
+  },
+  title: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+  nameTarget: {
+    flexShrink: 1,
+    marginVertical: -NAME_OVERHANG,
+    paddingVertical: NAME_OVERHANG,
+  },
+  name: { textDecorationLine: 'underline' },
+  route: { flexShrink: 1, pointerEvents: 'none' },
+  figure: { textAlign: 'right' },
+  inert: { pointerEvents: 'none' },
+  details: { gap: 2, pointerEvents: 'none' },
+  badge: { alignItems: 'flex-start' },
+  action: { marginTop: spacing.sm },
+});

@@ -1,0 +1,56 @@
+import Plus from 'lucide-react-native/icons/plus';
+import { useState } from 'react';
+import { useDispatch } from 'react-redux';
+import { BottomSheet, Button, ThemedText } from '..';
+import { formatKilograms } from '../../calculators';
+import { useAgeInput } from '../../hooks/usePatientInputs';
+import { setPatient } from '../../redux/slices/patientSlice';
+import { AgeField } from '../calculator/MeasureFields';
+import { PatientEntryButton } from './PatientEntryButton';
+
+function AddAgeSheet({ patient, onClose }) {
+  const dispatch = useDispatch();
+  const age = useAgeInput(null);
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const { weightKg, weightSource, weightUnit, tapeColor } = patient;
+  const weightEntry = { weightKg, weightSource, weightUnit, tapeColor };
+
+  return (
+    <BottomSheet isVisible title="Patient’s age" onClose={onClose}>
+      <ThemedText color="textMuted">
+        The weight stays {formatKilograms(weightKg)}.
+      </ThemedText>
+      <AgeField input={age} isSubmitted={isSubmitted} autoFocus />
+      <PatientEntryButton
+        label="Use this age"
+        entry={
+          age.value === null ? null : { ...weightEntry, ageMonths: age.value }
+        }
+        onSubmit={entry => {
+          dispatch(setPatient(entry));
+          onClose();
+        }}
+        onInvalid={() => setIsSubmitted(true)}
+      />
+    </BottomSheet>
+  );
+}
+
+/** Adds an age to a `patient` that has only a weight. */
+export function AddAgeButton({ patient }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        isCompact
+        icon={Plus}
+        label="Add age"
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <AddAgeSheet patient={patient} onClose={() => setIsOpen(false)} />
+      )}
+    </>
+  );
+}

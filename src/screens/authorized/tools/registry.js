@@ -1,0 +1,189 @@
+import Baby from 'lucide-react-native/icons/baby';
+import Brain from 'lucide-react-native/icons/brain';
+import Cylinder from 'lucide-react-native/icons/cylinder';
+import IvBag from 'lucide-react-native/icons/iv-bag';
+import Droplets from 'lucide-react-native/icons/droplets';
+import Eye from 'lucide-react-native/icons/eye';
+import FireExtinguisher from 'lucide-react-native/icons/fire-extinguisher';
+import Flame from 'lucide-react-native/icons/flame';
+import Gauge from 'lucide-react-native/icons/gauge';
+import HeartPulse from 'lucide-react-native/icons/heart-pulse';
+import Pipette from 'lucide-react-native/icons/pipette';
+import Ruler from 'lucide-react-native/icons/ruler';
+import PersonHeight from 'lucide-react-native/icons/person-height';
+import ScanFace from 'lucide-react-native/icons/scan-face';
+import Spline from 'lucide-react-native/icons/spline';
+import Syringe from 'lucide-react-native/icons/syringe';
+import Wind from 'lucide-react-native/icons/wind';
+
+/**
+ * @typedef {object} Tool
+ * @property {string} id Stored in pins, so it never changes.
+ * @property {string} title
+ * @property {string} subtitle
+ * @property {React.ComponentType} icon
+ * @property {'medical' | 'operations'} mode
+ * @property {string} group Its heading on the Tools tab.
+ * @property {string[]} keywords Other words that search finds it by.
+ * @property {React.ComponentType} [Component] Shown by the Tool route, with
+ *   the `tool` and the route's params as props.
+ * @property {string} [routeName] Opened in place of the Tool route.
+ */
+
+const createGroup = (group, mode, tools) =>
+  tools.map(tool => ({ ...tool, group, mode }));
+
+/** @type {Tool[]} In the order of the Tools tab. */
+export const TOOLS = [
+  ...createGroup('Dosing and fluids', 'medical', [
+    {
+      id: 'dose',
+      title: 'Weight-based dose',
+      subtitle: 'mg and mL',
+      icon: Syringe,
+      keywords: ['dosing', 'drug', 'mg/kg', 'syringe'],
+    },
+    {
+      id: 'dripRate',
+      title: 'Drip rate',
+      subtitle: 'gtt/min',
+      icon: IvBag,
+      keywords: ['drops', 'IV', 'fluid', 'drop factor'],
+    },
+    {
+      id: 'infusionRate',
+      title: 'Infusion rate',
+      subtitle: 'Dose to mL/h',
+      icon: Pipette,
+      keywords: ['drip', 'pump', 'pressor', 'mcg/kg/min', 'gtt'],
+    },
+  ]),
+  ...createGroup('Assessment', 'medical', [
+    {
+      id: 'gcs',
+      title: 'GCS',
+      subtitle: 'Consciousness',
+      icon: Eye,
+      keywords: ['Glasgow Coma Scale', 'head injury', 'neuro', 'score'],
+    },
+    {
+      id: 'cincinnati',
+      title: 'Cincinnati',
+      subtitle: 'Stroke screen',
+      icon: ScanFace,
+      keywords: ['CPSS', 'CVA', 'FAST', 'facial droop', 'scale'],
+    },
+    {
+      id: 'race',
+      title: 'RACE scale',
+      subtitle: 'Large-vessel stroke',
+      icon: Brain,
+      keywords: ['LVO', 'CVA', 'occlusion', 'score'],
+    },
+    {
+      id: 'burn',
+      title: 'Burn',
+      subtitle: '%TBSA and Parkland',
+      icon: Flame,
+      keywords: [
+        'burns',
+        'assessment',
+        'rule of nines',
+        'Lund-Browder',
+        'body surface area',
+      ],
+    },
+  ]),
+  ...createGroup('Pediatric', 'medical', [
+    {
+      id: 'broselow',
+      title: 'Broselow',
+      subtitle: 'Length to color',
+      icon: Ruler,
+      keywords: ['tape', 'pediatric', 'child', 'weight', 'zone'],
+    },
+    {
+      id: 'apgar',
+      title: 'APGAR',
+      subtitle: 'Newborn',
+      icon: Baby,
+      keywords: ['birth', 'delivery', 'neonate', 'score'],
+    },
+    {
+      id: 'pediatricVitals',
+      title: 'Pediatric vitals',
+      subtitle: 'Normal by age',
+      icon: HeartPulse,
+      keywords: [
+        'vital signs',
+        'heart rate',
+        'respirations',
+        'blood pressure',
+        'hypotension',
+        'child',
+      ],
+    },
+    {
+      id: 'ettSize',
+      title: 'ETT size',
+      subtitle: 'Tube and depth',
+      icon: Spline,
+      keywords: ['endotracheal', 'intubation', 'airway', 'pediatric', 'cuffed'],
+    },
+  ]),
+  ...createGroup('Ventilation and oxygen', 'medical', [
+    {
+      id: 'idealBodyWeight',
+      title: 'Ideal body weight',
+      subtitle: 'IBW from height',
+      icon: PersonHeight,
+      keywords: ['Devine', 'predicted'],
+    },
+    {
+      id: 'tidalVolume',
+      title: 'Tidal volume',
+      subtitle: '6–8 mL/kg IBW',
+      icon: Wind,
+      keywords: ['ventilator', 'Vt', 'lung'],
+    },
+    {
+      id: 'oxygenDuration',
+      title: 'Oxygen duration',
+      subtitle: 'Minutes left',
+      icon: Cylinder,
+      keywords: ['O2', 'cylinder', 'tank', 'bottle'],
+    },
+  ]),
+  ...createGroup('Fireground', 'operations', [
+    {
+      id: 'pumpPressure',
+      title: 'Pump pressure',
+      subtitle: 'With friction loss',
+      icon: Gauge,
+      keywords: ['PDP', 'discharge', 'hose', 'hydraulics', 'psi'],
+    },
+    {
+      id: 'smoothBoreFlow',
+      title: 'Smooth-bore flow',
+      subtitle: 'Tip size to gpm',
+      icon: Droplets,
+      keywords: ['nozzle', 'solid stream', 'hydraulics'],
+    },
+    {
+      id: 'fireFlow',
+      title: 'Needed fire flow',
+      subtitle: 'Building size to gpm',
+      icon: FireExtinguisher,
+      keywords: ['NFA', 'NFF', 'water supply', 'exposures'],
+    },
+  ]),
+];
+
+/** Undefined for an id that this version does not have. */
+export function getTool(id) {
+  return TOOLS.find(tool => tool.id === id);
+}
+
+export function openTool(navigation, id) {
+  navigation.navigate(getTool(id)?.routeName ?? 'Tool', { toolId: id });
+}
