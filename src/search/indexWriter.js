@@ -1,4 +1,4 @@
-import { buildPageEntries } from './pageEntries';
+import { generatePageEntries } from './pageEntries';
 import {
   buildContentEntry,
   buildDocumentEntry,
@@ -159,7 +159,7 @@ export async function writeChanges(database, changes) {
   }
   for (const document of changedDocuments) {
     statements.push(...buildPageSetDeletion(document.id));
-    for (const entry of buildPageEntries(document)) {
+    for (const entry of generatePageEntries(document)) {
       await addEntry(entry);
     }
     statements.push([

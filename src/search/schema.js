@@ -1,5 +1,5 @@
 /** Increment when the tables or the normalization change; the index is then rebuilt. */
-const FORMAT_VERSION = 1;
+const FORMAT_VERSION = 2;
 
 // An entry is one record (`page` is null) or one PDF page. `entry_text` shares
 // its rowid, and holds normalized terms beside the original `text`. The ascii
@@ -15,7 +15,7 @@ const SCHEMA_STATEMENTS = [
   'CREATE INDEX entries_by_record ON entries (record_id, page)',
   `CREATE VIRTUAL TABLE entry_text USING fts5(
     title, keywords, body, text UNINDEXED,
-    tokenize = "ascii tokenchars '.'", prefix = '2 3'
+    tokenize = "ascii tokenchars '.'", prefix = '1 2 3'
   )`,
   'CREATE TABLE vocabulary (term TEXT PRIMARY KEY) WITHOUT ROWID',
   'CREATE TABLE page_sets (record_id TEXT PRIMARY KEY, fingerprint TEXT NOT NULL)',

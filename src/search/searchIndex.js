@@ -1,5 +1,7 @@
+import { findInDocument, getHitContext } from './findInDocument';
 import { writeChanges } from './indexWriter';
 import { ensureSchema, isCorruptionError } from './schema';
+import { searchLibrary } from './searchLibrary';
 
 /**
  * The full-text index, which is also the only store of PDF page texts.
@@ -87,5 +89,17 @@ export function createSearchIndex(searchDatabase) {
     return runOperation(database => writeChanges(database, changes));
   }
 
-  return { applyChanges, getCursor, reset };
+  const bindQuery =
+    query =>
+    (...parameters) =>
+      runOperation(database => query(database, ...parameters));
+
+  return {
+    applyChanges,
+    getCursor,
+    reset,
+    search: bindQuery(searchLibrary),
+    findInDocument: bindQuery(findInDocument),
+    getHitContext: bindQuery(getHitContext),
+  };
 }

@@ -1,0 +1,120 @@
+import { correctQuery } from './correctQuery';
+import { selectMatchCounts } from './indexReader';
+import { createQueryMatchers } from './matching';
+import { parseQuery } from './parseQuery';
+import { buildResultGroups } from './resultGroups';
+
+/**
+ * @typedef {object} SearchResponse
+ * @property {string} query As typed.
+ * @property {string | null} correctedQuery Set when the groups are its results.
+ * @property {string[]} suggestions
+ * @property {import('./resultGroups').ResultGroup[]} groups
+ * @property {number} otherModeCount
+ */
+
+const sumCounts = matches =>
+  matches.reduce((sum, match) => sum + match.count, 0);
+
+/** One letter starts a word on nearly every page, so it searches titles only. */
+function restrictSingleLetter(parsedQuery) {
+  const [literal] = parsedQuery.literals;
+  return /^[a-z]$/.test(literal)
+    ? { ...parsedQuery, phrases: [`${literal}*`], isTitleOnly: true }
+    : parsedQuery;
+}
+
+async function findMatches(database, parsedQuery, catalog) {
+  const matchers = createQueryMatchers(parsedQuery);
+  const matches = [];
+  for (const { recordId, sha256, count } of await selectMatchCounts(
+    database,
+    parsedQuery,
+  )) {
+    const record = catalog.records.get(recordId);
+    if (record && (!sha256 || sha256 === record.source.sha256)) {
+      matches.push({ recordId, sha256, count, record });
+    }
+  }
+  for (const toolEntry of catalog.toolEntries) {
+    if (
+      matchers.isMatch(`${toolEntry.titleTerms} ${toolEntry.subtitleTerms}`)
+    ) {
+      const recordId = toolEntry.tool.id;
+      matches.push({
+        recordId,
+        count: 1,
+        record: catalog.records.get(recordId),
+        toolEntry,
+      });
+    }
+  }
+  return { parsedQuery, matchers, matches };
+}
+
+/**
+ * Calls `search` with the parsed query. Without a match it tries again with
+ * abbreviations as prefixes, since `par` may be the start of `paramedic`.
+ */
+export async function searchWithFallback(query, search) {
+  const parsedQuery = parseQuery(query);
+  if (!parsedQuery) {
+    return { matches: [] };
+  }
+  const found = await search(parsedQuery);
+  if (found.matches.length > 0) {
+    return found;
+  }
+  const prefixQuery = parseQuery(query, { isAbbreviationPrefix: true });
+  return prefixQuery.phrases[0] === parsedQuery.phrases[0]
+    ? found
+    : search(prefixQuery);
+}
+
+/**
+ * @param {object} options
+ * @param {import('./catalog').Catalog} options.catalog
+ * @param {'medical' | 'operations' | null} [options.mode] Null for both modes.
+ * @param {Object<string, number>} [options.limits] Result counts by group type.
+ * @returns {Promise<SearchResponse>}
+ */
+export async function searchLibrary(
+  database,
+  query,
+  { catalog, mode = null, limits = {} },
+) {
+  const findQueryMatches = text =>
+    searchWithFallback(text, parsedQuery =>
+      findMatches(database, restrictSingleLetter(parsedQuery), catalog),
+    );
+  const isInMode = record =>
+    !mode || !record.modes || record.modes.includes(mode);
+
+  let found = await findQueryMatches(query);
+  let correction = { correctedQuery: null, suggestions: [] };
+  if (found.matches.length === 0) {
+    correction = await correctQuery(database, query, {
+      catalog,
+      countMatches: async text =>
+        sumCounts((await findQueryMatches(text)).matches),
+    });
+    if (correction.correctedQuery) {
+      found = await findQueryMatches(correction.correctedQuery);
+    }
+  }
+  return {
+    query,
+    ...correction,
+    groups:
+      found.matches.length > 0
+        ? await buildResultGroups(database, found, {
+            catalog,
+            limits,
+            isInMode,
+          })
+        : [],
+    otherModeCount: sumCounts(
+      found.matches.filter(match => !isInMode(match.record)),
+    ),
+  };
+}
