@@ -52,6 +52,7 @@ export function RootNavigator() {
   }
   return (
     <NavigationContainer
+      key={sessionStatus}
       ref={navigationRef}
       theme={navigationTheme}
       documentTitle={{ enabled: false }}
@@ -62,12 +63,7 @@ export function RootNavigator() {
       >
         {Object.entries(getRoutes(sessionStatus, isAdmin)).map(
           ([name, component]) => (
-            <Stack.Screen
-              key={name}
-              name={name}
-              component={component}
-              navigationKey={sessionStatus}
-            />
+            <Stack.Screen key={name} name={name} component={component} />
           ),
         )}
       </Stack.Navigator>
