@@ -33,7 +33,7 @@ const clinicalMarked = new Marked({
         return undefined;
       }
       const neighbors = previousCharacter + source.charAt(token.raw.length);
-      const operandPattern = token.type === 'em' ? /[a-z\d]/i : /\d/;
+      const operandPattern = token.type === 'em' ? /[a-z\d*]/i : /\d/;
       return operandPattern.test(neighbors) ? undefined : token;
     },
   },
