@@ -1,3 +1,6 @@
-export const tabRoutes = {};
+import { HospitalDetailScreen } from '../../screens/authorized/hospitals/HospitalDetailScreen';
+import { HospitalsScreen } from '../../screens/authorized/hospitals/HospitalsScreen';
 
-export const stackRoutes = {};
+export const tabRoutes = { Hospitals: HospitalsScreen };
+
+export const stackRoutes = { HospitalDetail: HospitalDetailScreen };
