@@ -1,8 +1,8 @@
-import { act, render, screen, waitFor } from '@testing-library/react-native';
-import { Provider } from 'react-redux';
+import { act, render, waitFor } from '@testing-library/react-native';
 import { App } from '../../App';
 import { signInDevice } from '../../dev/signInDevice';
 import { navigationRef } from '../../src/navigation/navigationRef';
+import { createAppStore } from '../../src/redux/store';
 import { syncNow } from '../../src/redux/syncThunks';
 import { startNetworkProxy } from './networkProxy';
 import { createTestServices } from './testServices';
@@ -20,11 +20,10 @@ afterEach(async () => {
   await Promise.all(proxies.splice(0).map(proxy => proxy.stop()));
 });
 
-const getStore = () => screen.UNSAFE_getByType(Provider).props.store;
-
 /**
  * A simulated phone with its own stores and network link. With `account` it is
- * signed in and synced. Other options go to createMemoryServices.
+ * signed in and synced. With `usesSocket: false` it gets no live updates.
+ * Other options go to createMemoryServices.
  */
 export async function createDevice({
   account,
@@ -40,24 +39,26 @@ export async function createDevice({
   if (account) {
     await signInDevice(services, account.tokens);
   }
+  let store;
 
   return {
     services,
     controls,
     /** The Redux store of the running app. */
-    getStore,
+    getStore: () => store,
     closeApp,
     /** Starts the app from its stores, after closing any app that is rendered. */
     async launchApp() {
       closeApp();
-      renderedApp = render(<App services={services} />);
+      store = createAppStore(services);
+      renderedApp = render(<App services={services} store={store} />);
       await waitFor(() => expect(navigationRef.isReady()).toBe(true));
     },
     /** Opens a stack route; a tab is `navigate('Tabs', {screen: 'Library'})`. */
     navigate: (routeName, params) =>
       act(async () => navigationRef.navigate(routeName, params)),
     async sync() {
-      await getStore().dispatch(syncNow());
+      await store.dispatch(syncNow());
       await act(async () => {});
     },
     async setAirplaneMode(isEnabled) {

@@ -1,33 +1,17 @@
 import { showSystemNotice } from './systemNotice';
 
-/** The preview takes an app link in its fragment: `/#jumpbag://…`. */
-function takeAppLink() {
-  const url = window.location.hash.slice(1);
-  if (!url.startsWith('jumpbag://')) {
-    return null;
-  }
+/** The preview takes an app link as a parameter: `/?link=<encoded URL>`. */
+function takeInitialUrl() {
+  const url = new URLSearchParams(window.location.search).get('link');
   window.history.replaceState(null, '', window.location.pathname);
   return url;
 }
 
 export function createLinking() {
-  const initialUrl = takeAppLink();
-  const listeners = new Set();
-  window.addEventListener('hashchange', () => {
-    const url = takeAppLink();
-    if (url) {
-      listeners.forEach(listener => listener(url));
-    }
-  });
-
+  const initialUrl = takeInitialUrl();
   return {
     getInitialUrl: async () => initialUrl,
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => {
-        listeners.delete(listener);
-      };
-    },
+    subscribe: () => () => {},
     openPhone: number => showSystemNotice(`A phone would call ${number}`),
     openDirections: ({ name, addressText }) =>
       showSystemNotice(
