@@ -1,10 +1,13 @@
+import asyncio
 from collections.abc import AsyncIterator
-from contextlib import AsyncExitStack, asynccontextmanager
+from contextlib import AsyncExitStack, asynccontextmanager, suppress
 
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 from starlette.middleware.gzip import DEFAULT_EXCLUDED_CONTENT_TYPES, GZipMiddleware
 
+from app.auth.account_router import router as account_router
+from app.auth.jobs import JOBS as AUTH_JOBS
 from app.auth.router import router as auth_router
 from app.content.router import router as content_router
 from app.database import create_database_engine, create_session_factory
@@ -14,8 +17,14 @@ from app.errors import register_error_handlers
 from app.health import router as health_router
 from app.hospitals.router import router as hospitals_router
 from app.imports.router import router as imports_router
+from app.landing import router as landing_router
+from app.live.hub import LiveHub
+from app.live.listener import run_listener
+from app.live.router import router as live_router
 from app.logs import configure_logging
 from app.middleware import BodyLimitMiddleware, RequestContextMiddleware
+from app.notifications.router import router as notifications_router
+from app.organizations.member_router import router as members_router
 from app.organizations.router import router as organizations_router
 from app.pins.router import router as pins_router
 from app.revisions.jobs import JOBS as REVISION_JOBS
@@ -33,7 +42,12 @@ ROUTERS = (
     sync_router,
     health_router,
     auth_router,
+    account_router,
+    landing_router,
     organizations_router,
+    members_router,
+    notifications_router,
+    live_router,
     revisions_router,
     content_router,
     hospitals_router,
@@ -41,7 +55,13 @@ ROUTERS = (
     documents_router,
     imports_router,
 )
-JOBS = (*DOCUMENT_JOBS, *REVISION_JOBS)
+JOBS = (*AUTH_JOBS, *DOCUMENT_JOBS, *REVISION_JOBS)
+
+
+async def cancel_task(task: asyncio.Task[None]) -> None:
+    task.cancel()
+    with suppress(asyncio.CancelledError):
+        await task
 
 
 @asynccontextmanager
@@ -51,6 +71,12 @@ async def run_services(app: FastAPI) -> AsyncIterator[None]:
         app.state.engine = create_database_engine(settings)
         exit_stack.push_async_callback(app.state.engine.dispose)
         app.state.session_factory = create_session_factory(app.state.engine)
+
+        app.state.live_hub = LiveHub()
+        listener = asyncio.create_task(
+            run_listener(settings.database_url, app.state.live_hub, app.state.session_factory)
+        )
+        exit_stack.push_async_callback(cancel_task, listener)
 
         if settings.scheduler_enabled:
             scheduler = create_scheduler(JOBS, app.state.session_factory)

@@ -1,7 +1,7 @@
 import math
 import re
 from datetime import UTC, datetime
-from typing import Annotated
+from typing import Annotated, Literal
 
 from pydantic import (
     AfterValidator,
@@ -85,6 +85,10 @@ class ApiModel(ResponseModel):
     def reject_unstorable_value(cls, value: object) -> object:
         check_storable(value)
         return value
+
+
+class AcceptedResponse(ResponseModel):
+    status: Literal["accepted"] = "accepted"
 
 
 class ErrorResponse(ResponseModel):

@@ -100,3 +100,8 @@ def sign_in_again(account: Account) -> Account:
     credentials = {"email": account.email, "password": PASSWORD}
     tokens = read_json(account.client.post("/auth/login", json=credentials))
     return Account(account.client, account.email, tokens, account.membership)
+
+
+def request_magic_token(client: TestClient, email: str, sent_mails: list[Any]) -> str:
+    read_json(client.post("/auth/magic", json={"email": email}))
+    return sent_mails[-1].link_url.partition("#token=")[2]

@@ -12,6 +12,7 @@ from sqlalchemy import event
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.database import SessionFactory
+from app.mail import Mail, Mailer
 from app.main import create_app
 from app.settings import Settings
 from tests.builders import Account, create_admin, create_member
@@ -26,7 +27,7 @@ def settings() -> Iterator[Settings]:
             database_url=database_url,
             jwt_secret=secrets.token_hex(32),
             public_url="https://jumpbag.example.com",
-            smtp_url="smtp://smtp.example.com",
+            smtp_url="smtp://127.0.0.1:2525",
             mail_from="Jumpbag <jumpbag@example.com>",
             cors_origins=[],
             password_hash_rounds=4,
@@ -112,3 +113,11 @@ def executed_statements(app: FastAPI, client: TestClient) -> Iterator[list[str]]
     event.listen(engine, "before_cursor_execute", record_statement, named=True)
     yield statements
     event.remove(engine, "before_cursor_execute", record_statement)
+
+
+@pytest.fixture(autouse=True)
+def sent_mails(monkeypatch: pytest.MonkeyPatch) -> list[Mail]:
+    """Collects mail in place of SMTP. The app's acceptance tests cover real delivery."""
+    mails: list[Mail] = []
+    monkeypatch.setattr(Mailer, "send_mails_blocking", lambda _, batch: mails.extend(batch))
+    return mails

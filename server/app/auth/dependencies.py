@@ -60,6 +60,14 @@ async def get_sign_in_id(request: Request, credentials: BearerCredentials) -> UU
 SignInId = Annotated[UUID, Depends(get_sign_in_id)]
 
 
+async def get_optional_sign_in_id(request: Request, credentials: BearerCredentials) -> UUID | None:
+    return await get_sign_in_id(request, credentials) if credentials else None
+
+
+# An expired token is still a 401, so that the app refreshes it instead of acting anonymously.
+OptionalSignInId = Annotated[UUID | None, Depends(get_optional_sign_in_id)]
+
+
 async def get_current_sign_in(sign_in_id: SignInId, session: DatabaseSession) -> SignIn:
     sign_in = await session.get(SignIn, sign_in_id, options=[joinedload(SignIn.user)])
     if sign_in is None:

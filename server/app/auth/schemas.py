@@ -49,6 +49,31 @@ class RefreshTokenRequest(ApiModel):
     refresh_token: Token
 
 
+class EmailRequest(ApiModel):
+    email: Email
+
+
+class MagicLinkVerifyRequest(ApiModel):
+    token: Token
+
+
+class AccountUpdateRequest(ApiModel):
+    display_name: Title
+
+
+class PasswordChangeRequest(ApiModel):
+    current_password: Password = ""
+    new_password: NewPassword
+
+
+class AccountResponse(ResponseModel):
+    id: UUID
+    email: str
+    display_name: str
+    has_password: bool
+    requires_current_password: bool
+
+
 class TokenResponse(ResponseModel):
     session_token: str
     refresh_token: str

@@ -1,13 +1,21 @@
 from typing import Annotated
 from uuid import UUID
 
+from fastapi import Query
 from pydantic import Field, StringConstraints
 
 from app.organizations.models import Member, MemberRole, MemberStatus
-from app.schemas import ApiModel, ResponseModel, Title
+from app.schemas import ApiModel, ResponseModel, Timestamp, Title
 
 IntervalSeconds = Annotated[int, Field(ge=30, le=1800, strict=True)]
 DoseRowIds = Annotated[list[UUID], Field(max_length=10)]
+DeletesOrganization = Annotated[
+    bool,
+    Query(
+        alias="deletesOrganization",
+        description="Confirms deleting the organization when the caller is its only member.",
+    ),
+]
 
 
 class ArrestSettings(ApiModel):
@@ -43,6 +51,10 @@ class JoinRequest(ApiModel):
     ]
 
 
+class RoleChangeRequest(ApiModel):
+    role: MemberRole
+
+
 class OrganizationResponse(ResponseModel):
     id: UUID
     name: str
@@ -57,6 +69,11 @@ class MemberResponse(ResponseModel):
     display_name: str
     email: str
     status: MemberStatus
+
+
+class RosterEntryResponse(MemberResponse):
+    joined_at: Timestamp
+    last_synced_at: Timestamp | None
 
 
 class MembershipResponse(ResponseModel):
