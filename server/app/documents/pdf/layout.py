@@ -49,8 +49,15 @@ def _join_lines(fragments: list[TextFragment]) -> list[TextFragment]:
 
 def _continues_line(line: TextFragment, fragment: TextFragment) -> bool:
     max_width = (len(line.text) + 1) * MAX_GLYPH_WIDTH * line.font_size
+    # Small capitals and superscripts change size inside a word; a table cell does so between words.
+    is_next_cell = (
+        abs(fragment.font_size - line.font_size) > 0.5
+        and (line.text[-1].isspace() or fragment.text[0].isspace())
+        and min(len(line.text.strip()), len(fragment.text.strip())) > 2
+    )
     return (
-        "\n" not in line.text
+        not is_next_cell
+        and "\n" not in line.text
         and abs(fragment.top - line.top) < 0.5 * line.font_size
         and 0 <= fragment.left - line.left <= max_width
     )
