@@ -49,6 +49,7 @@ runScript(async () => {
     host: '0.0.0.0',
     port: apiPort,
     environment: {
+      LOG_LEVEL: environment.LOG_LEVEL ?? 'WARNING',
       SMTP_URL: environment.SMTP_URL ?? `smtp://127.0.0.1:${smtpPort}`,
       CORS_ORIGINS:
         environment.CORS_ORIGINS ??

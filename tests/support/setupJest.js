@@ -11,3 +11,11 @@ jest.mock('react-native-get-random-values', () => ({}));
 
 // Node 20 has no global WebSocket.
 global.WebSocket ??= require('ws');
+
+// @react-navigation/stack reads a deprecated export, which warns in every test file.
+const { warn } = console;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    warn(message, ...details);
+  }
+};

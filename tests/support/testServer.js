@@ -42,6 +42,7 @@ async function startTestServer({ databaseUrl, port, environment } = {}) {
       port: serverPort,
       environment: {
         DATABASE_URL: database.url,
+        LOG_LEVEL: process.env.LOG_LEVEL ?? 'WARNING',
         PASSWORD_HASH_ROUNDS: '4',
         PUBLIC_URL: `http://127.0.0.1:${serverPort}`,
         SMTP_URL: process.env.TEST_SMTP_URL,
