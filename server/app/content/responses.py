@@ -9,12 +9,16 @@ from sqlalchemy.orm import aliased
 
 from app.content.models import ContentItem
 from app.content.queries import match_visible_items
-from app.content.schemas import ContentSnapshot, RemovedMedicationLink
+from app.content.schemas import ContentSnapshot, DoseRowFields, RemovedMedicationLink
 from app.errors import build_not_found_error
 from app.organizations.models import Member
 from app.revisions.models import Acknowledgement, PendingChange, Revision
 from app.revisions.schemas import ChangeResponse, PendingChangeResponse
 from app.schemas import Timestamp
+
+IS_REVISION_OF_ITEM = and_(
+    Revision.org_id == ContentItem.org_id, Revision.content_item_id == ContentItem.id
+)
 
 
 class ContentResponse(ContentSnapshot):
@@ -32,6 +36,9 @@ class ContentResponse(ContentSnapshot):
     )
     pending_change: PendingChangeResponse | None = Field(
         default=None, description="Always null for members."
+    )
+    last_published_dose_rows: list[DoseRowFields] | None = Field(
+        default=None, description="Set on a draft medication that has been published before."
     )
 
 
@@ -60,12 +67,27 @@ async def load_responses(
             response.earlier_unread_changes.append(change)
 
     if member.is_admin:
-        for pending in await session.scalars(
-            select(PendingChange).join(ContentItem).where(condition)
-        ):
-            response = responses[pending.content_item_id]
-            response.pending_change = PendingChangeResponse.model_validate(pending)
+        await _add_admin_fields(session, responses, condition)
     return list(responses.values())
+
+
+async def _add_admin_fields(
+    session: AsyncSession, responses: dict[UUID, ContentResponse], condition: ColumnElement[bool]
+) -> None:
+    for pending in await session.scalars(select(PendingChange).join(ContentItem).where(condition)):
+        response = responses[pending.content_item_id]
+        response.pending_change = PendingChangeResponse.model_validate(pending)
+
+    published_dose_rows = await session.execute(
+        select(Revision.content_item_id, Revision.snapshot["doseRows"])
+        .join(ContentItem, IS_REVISION_OF_ITEM)
+        .where(condition, ContentItem.status == "draft", ContentItem.type == "medication")
+        .order_by(Revision.version)
+    )
+    for item_id, rows in dict(published_dose_rows.all()).items():
+        responses[item_id].last_published_dose_rows = [
+            DoseRowFields.model_validate(row) for row in rows
+        ]
 
 
 async def _load_changes(
@@ -89,10 +111,7 @@ async def _load_changes(
             previous.snapshot.label("previous"),
         )
         .select_from(ContentItem)
-        .join(
-            Revision,
-            and_(Revision.org_id == ContentItem.org_id, Revision.content_item_id == ContentItem.id),
-        )
+        .join(Revision, IS_REVISION_OF_ITEM)
         .outerjoin(
             previous,
             and_(

@@ -28,7 +28,7 @@ from app.versioning import check_version
 
 
 async def begin_edit(session: AsyncSession, member: Member) -> Edit:
-    return Edit(member.id, member.display_name, await begin_change(session, member.org_id))
+    return Edit(member.id, await begin_change(session, member.org_id))
 
 
 async def build_item(session: AsyncSession, org_id: UUID, item_id: UUID) -> ContentItem:

@@ -41,7 +41,6 @@ class Edit(NamedTuple):
     """Who makes a change, and the timestamp that `begin_change` gave it."""
 
     author_id: UUID
-    author_name: str
     changed_at: datetime
 
 
@@ -74,7 +73,7 @@ async def save_version(
     if was_published:
         await end_revision(session, item, edit.changed_at)
     if item.is_published:
-        await record_revision(session, item, publication, edit.author_name)
+        await record_revision(session, item, publication)
         if publication.notify_members:
             await announce_publication(session, item, publication, is_new=not was_published)
     elif was_published:

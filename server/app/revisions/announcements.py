@@ -8,11 +8,13 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.content.models import ContentItem
 from app.content.schemas import Publication
+from app.notifications.door_codes import contains_any_code, load_door_codes
 from app.notifications.service import create_notification
 from app.organizations.models import Member, MemberRole, MemberStatus
 from app.revisions.models import PendingChange
 from app.revisions.schemas import HoldReason
 
+DEFAULT_BODY = "Tap to open it."
 HOLD_EXPLANATIONS: dict[HoldReason, str] = {
     "itemChanged": "The item was edited after this change was saved.",
     "referenceMissing": "A dose or file that this change uses was removed or replaced.",
@@ -23,7 +25,7 @@ async def announce_publication(
     session: AsyncSession, item: ContentItem, publication: Publication, *, is_new: bool
 ) -> None:
     default_body = (
-        "Please read it and confirm." if publication.requires_acknowledgement else "Tap to open it."
+        "Please read it and confirm." if publication.requires_acknowledgement else DEFAULT_BODY
     )
     prefix = "New" if is_new else "Updated"
     await _notify(session, item, prefix, publication.change_note or default_body, None)
@@ -60,11 +62,14 @@ async def _notify(
     body: str,
     recipient_user_ids: Sequence[UUID] | None,
 ) -> None:
+    # A door code must not appear in a notification, and a scheduled job cannot ask for new text.
+    door_codes = await load_door_codes(session, item.org_id)
+    title = f"{prefix}: {item.title}"
     await create_notification(
         session,
         item.org_id,
-        title=f"{prefix}: {item.title}",
-        body=body,
+        title=prefix if contains_any_code(title, door_codes) else title,
+        body=DEFAULT_BODY if contains_any_code(body, door_codes) else body,
         target_item_id=item.id,
         recipient_user_ids=recipient_user_ids,
     )

@@ -65,7 +65,7 @@ async def end_revision(session: AsyncSession, item: ContentItem, ended_at: datet
 
 
 async def record_revision(
-    session: AsyncSession, item: ContentItem, publication: Publication, author_name: str
+    session: AsyncSession, item: ContentItem, publication: Publication
 ) -> None:
     files = await _list_files(session, item)
     snapshot = RevisionSnapshot(
@@ -86,7 +86,6 @@ async def record_revision(
             note=publication.change_note,
             requires_acknowledgement=publication.requires_acknowledgement,
             author_id=item.updated_by,
-            author_name=author_name,
             published_at=item.updated_at,
         )
     )

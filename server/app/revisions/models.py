@@ -2,11 +2,18 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint, Uuid
+from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint, Uuid, select
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, column_property, mapped_column
 
 from app.database import Base
+from app.organizations.models import Member
+
+
+def define_author_name(author_id: Mapped[UUID]) -> Mapped[str]:
+    # Not a stored copy, because deleting an account anonymizes its member row.
+    query = select(Member.display_name).where(Member.id == author_id)
+    return column_property(query.correlate_except(Member).scalar_subquery())
 
 
 class Revision(Base):
@@ -25,8 +32,8 @@ class Revision(Base):
     file_sha256s: Mapped[list[str]] = mapped_column(ARRAY(Text))
     note: Mapped[str]
     requires_acknowledgement: Mapped[bool]
-    author_id: Mapped[UUID]
-    author_name: Mapped[str]
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("members.id", ondelete="CASCADE"))
+    author_name: Mapped[str] = define_author_name(author_id)
     published_at: Mapped[datetime]
     # When the version was superseded, unpublished or deleted.
     ended_at: Mapped[datetime | None]
@@ -47,8 +54,8 @@ class PendingChange(Base):
     status: Mapped[str]
     hold_reason: Mapped[str | None]
     effective_at: Mapped[datetime | None]
-    author_id: Mapped[UUID]
-    author_name: Mapped[str]
+    author_id: Mapped[UUID] = mapped_column(ForeignKey("members.id", ondelete="CASCADE"))
+    author_name: Mapped[str] = define_author_name(author_id)
     saved_at: Mapped[datetime]
 
 

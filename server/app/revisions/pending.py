@@ -51,7 +51,6 @@ async def save_pending_change(
             hold_reason=None,
             effective_at=request.effective_at,
             author_id=edit.author_id,
-            author_name=edit.author_name,
             saved_at=edit.changed_at,
         )
     )

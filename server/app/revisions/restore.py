@@ -50,8 +50,14 @@ async def _restore_files(session: AsyncSession, member: Member, snapshot: Revisi
     for file in snapshot.files:
         document = documents.get(file.document_id)
         if document is None or document.sha256 != file.sha256:
-            fields = file.model_dump(by_alias=False, exclude={"document_id"})
-            copy = await copy_retained_file(session, member, mode=snapshot.mode, **fields)
+            copy = await copy_retained_file(
+                session,
+                member,
+                sha256=file.sha256,
+                file_name=file.file_name,
+                title=file.title,
+                mode=snapshot.mode,
+            )
             new_ids[file.document_id] = copy.id
 
     def get_new_id(document_id: UUID) -> UUID:
@@ -80,4 +86,4 @@ async def _remove_missing_links(
         )
         .order_by(Revision.version)
     )
-    remove_links(item, snapshot, links, dict(rows.tuples().all()))
+    remove_links(item, snapshot, links, dict(rows.all()))

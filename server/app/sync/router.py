@@ -1,3 +1,25 @@
-from fastapi import APIRouter
+from typing import Annotated
 
-router = APIRouter()
+from fastapi import APIRouter, Query
+from pydantic import BeforeValidator
+
+from app.auth.dependencies import CurrentMember, SignInId
+from app.database import DatabaseSession
+from app.schemas import Timestamp
+from app.sync import service
+from app.sync.schemas import SyncResponse
+
+router = APIRouter(tags=["sync"])
+
+Cursor = Annotated[
+    Timestamp | None,
+    BeforeValidator(lambda value: value or None),
+    Query(description="syncedAt of the previous response. Absent or empty for a full sync."),
+]
+
+
+@router.get("/sync")
+async def get_changes(
+    member: CurrentMember, sign_in_id: SignInId, session: DatabaseSession, since: Cursor = None
+) -> SyncResponse:
+    return await service.get_changes(session, member, sign_in_id, since)

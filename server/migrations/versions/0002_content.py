@@ -102,9 +102,11 @@ def upgrade() -> None:
         sa.Column("note", sa.Text(), nullable=False),
         sa.Column("requires_acknowledgement", sa.Boolean(), nullable=False),
         sa.Column("author_id", sa.Uuid(), nullable=False),
-        sa.Column("author_name", sa.Text(), nullable=False),
         sa.Column("published_at", sa.DateTime(timezone=True), nullable=False),
         sa.Column("ended_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["author_id"], ["members.id"], name=op.f("fk_revisions_author_id"), ondelete="CASCADE"
+        ),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organizations.id"], name=op.f("fk_revisions_org_id"), ondelete="CASCADE"
         ),
@@ -222,8 +224,13 @@ def upgrade() -> None:
         sa.Column("hold_reason", sa.Text(), nullable=True),
         sa.Column("effective_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("author_id", sa.Uuid(), nullable=False),
-        sa.Column("author_name", sa.Text(), nullable=False),
         sa.Column("saved_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["author_id"],
+            ["members.id"],
+            name=op.f("fk_pending_changes_author_id"),
+            ondelete="CASCADE",
+        ),
         sa.ForeignKeyConstraint(
             ["content_item_id"],
             ["content_items.id"],
