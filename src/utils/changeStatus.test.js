@@ -1,0 +1,84 @@
+import {
+  getBaseline,
+  getChangeBadge,
+  needsAcknowledgement,
+} from './changeStatus';
+
+const NOW = Date.parse('2027-01-10T12:00:00Z');
+
+const buildChange = (version, overrides) => ({
+  version,
+  publishedAt: '2027-01-09T12:00:00.000Z',
+  requiresAcknowledgement: false,
+  previous: version > 1 ? { version: version - 1 } : null,
+  ...overrides,
+});
+
+const buildRequiredChange = (version, overrides) =>
+  buildChange(version, { requiresAcknowledgement: true, ...overrides });
+
+describe('getChangeBadge', () => {
+  const oldDate = '2026-11-01T00:00:00.000Z';
+
+  test.each([
+    ['marks a first version as new', buildChange(1), {}, 'new'],
+    ['marks a later version as updated', buildChange(2), {}, 'updated'],
+    ['gives a draft no badge', null, {}, null],
+    ['clears once seen', buildChange(2), { seenVersion: 2 }, null],
+    [
+      'returns with the next version',
+      buildChange(3),
+      { seenVersion: 2 },
+      'updated',
+    ],
+    ['expires', buildChange(2, { publishedAt: oldDate }), {}, null],
+    [
+      'skips a change from before the member joined',
+      buildChange(1),
+      { joinedAt: '2027-01-10T00:00:00.000Z' },
+      null,
+    ],
+    [
+      'stays until a required change is acknowledged',
+      buildRequiredChange(2, { publishedAt: oldDate }),
+      { seenVersion: 2 },
+      'updated',
+    ],
+    [
+      'clears once acknowledged on another device',
+      buildRequiredChange(2),
+      { acknowledgedVersion: 2 },
+      null,
+    ],
+  ])('%s', (_, change, reader, expected) => {
+    expect(getChangeBadge({ change }, reader, NOW)).toBe(expected);
+  });
+});
+
+describe('an unread required change followed by a minor edit', () => {
+  const item = {
+    earlierUnreadChanges: [buildRequiredChange(2)],
+    change: buildChange(3),
+  };
+
+  test('still needs an acknowledgement', () => {
+    expect(needsAcknowledgement(item, 1)).toBe(true);
+  });
+
+  test('is covered by acknowledging the current version', () => {
+    expect(needsAcknowledgement(item, 3)).toBe(false);
+  });
+
+  test('is part of the comparison', () => {
+    expect(getBaseline(item)).toEqual({ version: 1 });
+  });
+});
+
+test('an unread first version does not hide the latest difference', () => {
+  const item = {
+    earlierUnreadChanges: [buildRequiredChange(1)],
+    change: buildChange(5),
+  };
+
+  expect(getBaseline(item)).toEqual({ version: 4 });
+});
