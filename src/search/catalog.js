@@ -55,7 +55,10 @@ export function buildCatalog({
       addToList(itemsByMedicationId, link.medicationId, item),
     );
   }
-  for (const document of documents) {
+  // A new edition that awaits its page review is not in use yet.
+  for (const document of documents.filter(
+    ({ replacesDocumentId }) => !replacesDocumentId,
+  )) {
     const modes = [
       document.mode,
       ...(modesByDocumentId.get(document.id) ?? []),
@@ -84,34 +87,35 @@ export function buildCatalog({
   };
 }
 
-/**
- * Returns the items whose page ranges hold `page` of this exact file, the
- * narrowest range first.
- */
+const getRanges = (item, document) =>
+  (item.body?.documentRanges ?? []).filter(
+    range => range.documentId === document.id,
+  );
+
+/** Returns `{item, firstPage, lastPage}` for each page range that names this exact file. */
+export function listCoveredRanges(content, document) {
+  return content.flatMap(item =>
+    getRanges(item, document)
+      .filter(range => range.sha256 === document.sha256)
+      .map(({ firstPage, lastPage }) => ({ item, firstPage, lastPage })),
+  );
+}
+
+/** Returns the items whose ranges hold `page`, the narrowest range first. */
 export function findCoveringItems(content, document, page) {
-  return content
-    .flatMap(item =>
-      (item.body?.documentRanges ?? [])
-        .filter(
-          range =>
-            range.documentId === document.id &&
-            range.sha256 === document.sha256 &&
-            range.firstPage <= page &&
-            page <= range.lastPage,
-        )
-        .slice(0, 1)
-        .map(range => ({ item, pageSpan: range.lastPage - range.firstPage })),
-    )
-    .sort((first, second) => first.pageSpan - second.pageSpan)
-    .map(({ item }) => item);
+  const getPageSpan = range => range.lastPage - range.firstPage;
+  return listCoveredRanges(content, document)
+    .filter(range => range.firstPage <= page && page <= range.lastPage)
+    .sort((first, second) => getPageSpan(first) - getPageSpan(second))
+    .map(range => range.item);
 }
 
 /** Returns the items that cover `page`, then those that attach the whole file. */
 export function findRelatedItems(content, document, page) {
   const attachingItems = content.filter(
     item =>
-      item.documentIds?.includes(document.id) ||
-      item.id === document.contentItemId,
+      item.documentIds?.includes(document.id) &&
+      getRanges(item, document).length === 0,
   );
   return [
     ...new Set([

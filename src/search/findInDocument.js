@@ -60,7 +60,8 @@ export function getFirstHitIndex(hits, page) {
  * scrolls away from the current hit, it continues from the page on screen.
  */
 export function getAdjacentHitIndex(hits, hitIndex, page, step) {
-  if (hits[hitIndex].page === page) {
+  // A viewer that shows two pages at once may report the hit's neighbor.
+  if (Math.abs(hits[hitIndex].page - page) <= 1) {
     return (hitIndex + step + hits.length) % hits.length;
   }
   if (step > 0) {

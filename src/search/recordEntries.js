@@ -1,4 +1,5 @@
-import { Lexer } from 'marked';
+import { CAPABILITY_LABELS } from '../utils/hospitalCapabilities';
+import { parseMarkdown } from '../utils/markdown';
 
 /**
  * @typedef {object} Entry
@@ -11,18 +12,6 @@ import { Lexer } from 'marked';
  * @property {boolean} [isListing] True for a table of contents or an index.
  */
 
-const CAPABILITY_TEXT = {
-  trauma1: 'Level 1 trauma',
-  trauma2: 'Level 2 trauma',
-  trauma3: 'Level 3 trauma',
-  trauma4: 'Level 4 trauma',
-  trauma5: 'Level 5 trauma',
-  stroke: 'Stroke',
-  stemi: 'STEMI',
-  burn: 'Burn',
-  pediatric: 'Pediatric',
-  laborDelivery: 'Labor and delivery',
-};
 const INLINE_CONTAINER_TYPES = ['strong', 'em', 'link'];
 
 function joinText(parts, separator = '\n') {
@@ -38,17 +27,12 @@ function getTokenText(token) {
     return token.items.map(item => `${getTokensText(item.tokens)}\n`).join('');
   }
   if (INLINE_CONTAINER_TYPES.includes(token.type)) {
-    // Asterisks between digits are multiplication signs, as in 2*3*4.
-    return /^\*\d.*\d\*$|^\*\d\*$/.test(token.raw)
-      ? token.raw
-      : getTokensText(token.tokens);
+    return getTokensText(token.tokens);
   }
   if (token.type === 'escape') {
     return token.text;
   }
-  return token.tokens && token.type !== 'del'
-    ? `${getTokensText(token.tokens)}\n`
-    : token.raw;
+  return token.tokens ? `${getTokensText(token.tokens)}\n` : token.raw;
 }
 
 function getTokensText(tokens) {
@@ -57,7 +41,7 @@ function getTokensText(tokens) {
 
 function getSectionText(section) {
   return joinText(
-    [section.heading, getTokensText(Lexer.lex(section.markdown ?? ''))],
+    [section.heading, getTokensText(parseMarkdown(section.markdown ?? ''))],
     ': ',
   );
 }
@@ -99,7 +83,7 @@ export function buildHospitalEntry(hospital) {
     .split('\n')
     .filter(line => !codes.some(code => line.includes(code)));
   const capabilities = (hospital.capabilities ?? []).map(
-    capability => CAPABILITY_TEXT[capability],
+    capability => CAPABILITY_LABELS[capability],
   );
   return {
     recordId: hospital.id,

@@ -1,0 +1,65 @@
+const MAX_LISTED_RANGE_COUNT = 4;
+const REASON_TEXT = {
+  scanned: 'scanned',
+  garbled: 'unreadable text',
+  picture: 'pictures',
+};
+
+/** "3–5, 9". `pages` is ascending. */
+function formatPageRanges(pages) {
+  const ranges = [];
+  for (const page of pages) {
+    const lastRange = ranges[ranges.length - 1];
+    if (lastRange?.last === page - 1) {
+      lastRange.last = page;
+    } else {
+      ranges.push({ first: page, last: page });
+    }
+  }
+  const listedText = ranges
+    .slice(0, MAX_LISTED_RANGE_COUNT)
+    .map(({ first, last }) => (first === last ? first : `${first}–${last}`))
+    .join(', ');
+  const otherCount = pages.filter(
+    page => page >= ranges[MAX_LISTED_RANGE_COUNT]?.first,
+  ).length;
+  return otherCount > 0 ? `${listedText} and ${otherCount} more` : listedText;
+}
+
+function formatReasons(unsearchablePages) {
+  const reasons = new Set(
+    unsearchablePages.map(({ reason }) => REASON_TEXT[reason] ?? 'no text'),
+  );
+  return [...reasons].join(', ');
+}
+
+/** Returns why find cannot search any of the open file, or null when it can. */
+export function getFindBlocker(document, file) {
+  if (file.isSuperseded) {
+    return 'Find will work when the new version has downloaded.';
+  }
+  if (document.textStatus === 'pending') {
+    return 'The text of this PDF is still being read. Find will work after a later sync.';
+  }
+  if (document.textStatus === 'failed') {
+    return 'The text of this PDF could not be read, so find cannot search it.';
+  }
+  const { unsearchablePages, pageCount } = document;
+  // A picture page keeps the text of its header, which find can still search.
+  const hasNoText =
+    unsearchablePages.filter(({ reason }) => reason !== 'picture').length ===
+    pageCount;
+  return hasNoText
+    ? `Find cannot search this PDF (${formatReasons(unsearchablePages)}).`
+    : null;
+}
+
+/** Names the pages that find skips, or returns null when there are none. */
+export function describeSkippedPages({ unsearchablePages }) {
+  if (unsearchablePages.length === 0) {
+    return null;
+  }
+  const pages = unsearchablePages.map(({ page }) => page);
+  const noun = pages.length === 1 ? 'page' : 'pages';
+  return `Cannot search ${noun} ${formatPageRanges(pages)} (${formatReasons(unsearchablePages)}).`;
+}
