@@ -1,0 +1,86 @@
+import { StyleSheet, View } from 'react-native';
+import { Chip, ChipRow, EmptyState } from '../../../components';
+import { PatientBar } from '../../../components/patient/PatientBar';
+import { useTheme } from '../../../hooks/useTheme';
+import { spacing } from '../../../styles';
+import { getContentType } from '../../../utils/contentTypes';
+import { listAttachments, listSections } from './body/sections';
+import { ATTACHMENTS_ANCHOR_ID, SectionsBody } from './body/SectionsBody';
+import {
+  ContentAdminRows,
+  ContentNotices,
+  ContentScreen,
+} from './ContentScreen';
+import { useSectionAnchors } from './useSectionAnchors';
+
+const MIN_JUMP_CHIP_COUNT = 3;
+
+/** A protocol, an SOP or an equipment guide. */
+export function ArticleDetail({ item }) {
+  const { colors } = useTheme();
+  const blocks = [
+    ...listSections(item),
+    ...(listAttachments(item).length > 0
+      ? [{ id: ATTACHMENTS_ANCHOR_ID, heading: 'PDF' }]
+      : []),
+  ];
+  const anchors = blocks.filter(block => block.heading);
+  const {
+    containerRef,
+    activeAnchorId,
+    getAnchorRef,
+    scrollToAnchor,
+    scrollProps,
+  } = useSectionAnchors(anchors.map(anchor => anchor.id));
+  const hasJumpChips = anchors.length >= MIN_JUMP_CHIP_COUNT;
+  const usesPatient =
+    item.type === 'protocol' || item.medicationLinks.length > 0;
+
+  return (
+    <ContentScreen
+      item={item}
+      headerContent={usesPatient && <PatientBar showsSetButton />}
+      scrollProps={
+        hasJumpChips ? { ...scrollProps, stickyHeaderIndices: [0] } : undefined
+      }
+    >
+      {hasJumpChips && (
+        <View style={[styles.jumpBar, { backgroundColor: colors.page }]}>
+          <ChipRow>
+            {anchors.map(({ id, heading }) => (
+              <Chip
+                key={id}
+                label={heading}
+                aria-label={`Jump to ${heading}`}
+                isSelected={id === activeAnchorId}
+                onPress={() => scrollToAnchor(id)}
+              />
+            ))}
+          </ChipRow>
+        </View>
+      )}
+      <View ref={containerRef} collapsable={false} style={styles.blocks}>
+        <ContentNotices item={item} />
+        <SectionsBody item={item} getAnchorRef={getAnchorRef} />
+        {blocks.length === 0 && (
+          <EmptyState
+            icon={getContentType(item).icon}
+            title="Nothing here yet"
+            message="An admin has not added any text or PDF."
+          />
+        )}
+        <ContentAdminRows item={item} />
+      </View>
+    </ContentScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  jumpBar: {
+    margin: -spacing.lg,
+    marginBottom: -spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  blocks: { flexGrow: 1, gap: spacing.md },
+});
