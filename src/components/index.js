@@ -37,3 +37,4 @@ export { OptionSheet } from './modals/OptionSheet';
 export { FieldFrame, FieldMessage } from './form/FieldFrame';
 export { MODE_OPTIONS, ModeToggle } from './ModeToggle';
 export { showToast } from './ToastHost';
+export { DiscardEditsSheet } from './modals/DiscardEditsSheet';

@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
-import { ConfirmSheet } from '../modals/ConfirmSheet';
+import { DiscardEditsSheet } from '../modals/DiscardEditsSheet';
 
 /**
  * Asks before the screen is left while `hasChanges`. To leave after a save, use
@@ -12,13 +12,8 @@ export function UnsavedChangesGuard({ hasChanges }) {
   usePreventRemove(hasChanges, ({ data }) => setBlockedAction(data.action));
 
   return (
-    <ConfirmSheet
+    <DiscardEditsSheet
       isVisible={blockedAction !== null}
-      title="Discard your edits?"
-      message="What you typed here has not been saved."
-      confirmLabel="Discard edits"
-      cancelLabel="Keep editing"
-      isDestructive
       onConfirm={() => {
         setBlockedAction(null);
         navigation.dispatch(blockedAction);
