@@ -69,10 +69,10 @@ class MemberResponse(ResponseModel):
     display_name: str
     email: str
     status: MemberStatus
+    joined_at: Timestamp
 
 
 class RosterEntryResponse(MemberResponse):
-    joined_at: Timestamp
     last_synced_at: Timestamp | None
 
 

@@ -1,0 +1,100 @@
+import { StackActions } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { showToast } from '../components';
+import { SignInLinkSheet } from '../components/account/SignInLinkSheet';
+import { AppLinksContext } from '../hooks/useAppLinks';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
+import { useServices } from '../hooks/useServices';
+import { notificationsRead } from '../redux/slices/notificationStateSlice';
+import {
+  selectOrganization,
+  selectSessionStatus,
+} from '../redux/slices/sessionSlice';
+import { syncRecords } from '../redux/syncThunks';
+import { parseAppLink } from '../utils/appLinks';
+import { navigationRef } from './navigationRef';
+
+function useNotificationTaps(sessionStatus) {
+  const dispatch = useDispatch();
+  const { pushService } = useServices();
+
+  useEffect(() => {
+    // The service holds the tap of a cold start until there is a listener.
+    if (sessionStatus === 'starting') {
+      return undefined;
+    }
+    return pushService.onOpen(({ id, targetItemId }) => {
+      if (sessionStatus !== 'ready') {
+        return;
+      }
+      dispatch(syncRecords());
+      if (targetItemId) {
+        dispatch(notificationsRead([id]));
+        navigationRef.dispatch(
+          StackActions.push('NotificationTarget', { id: targetItemId }),
+        );
+      } else {
+        navigationRef.navigate('Notifications');
+      }
+    });
+  }, [dispatch, pushService, sessionStatus]);
+}
+
+function useIncomingUrls(openLink) {
+  const { linking } = useServices();
+  useEffect(() => {
+    linking.getInitialUrl().then(url => url && openLink(url));
+    return linking.subscribe(openLink);
+  }, [linking, openLink]);
+}
+
+/** Wraps the navigator, and routes links, notification taps and live updates. */
+export function DeviceEventRouter({ children }) {
+  const store = useStore();
+  const sessionStatus = useSelector(selectSessionStatus);
+  const [token, setToken] = useState(null);
+  const [inviteCode, setInviteCode] = useState(null);
+  const [isPasswordResetRequested, setIsPasswordResetRequested] =
+    useState(false);
+
+  const openLink = useCallback(text => {
+    const link = parseAppLink(text);
+    if (link?.token) {
+      setToken(link.token);
+    } else if (link?.inviteCode) {
+      setInviteCode(link.inviteCode);
+    }
+  }, []);
+
+  useLiveUpdates();
+  useNotificationTaps(sessionStatus);
+  useIncomingUrls(openLink);
+
+  useEffect(() => {
+    if (inviteCode && sessionStatus === 'ready') {
+      const { name } = selectOrganization(store.getState());
+      showToast(`You are a member of ${name}.`, 'info');
+      setInviteCode(null);
+    }
+  }, [inviteCode, sessionStatus, store]);
+
+  const appLinks = useMemo(
+    () => ({ inviteCode, openLink, setIsPasswordResetRequested }),
+    [inviteCode, openLink],
+  );
+
+  return (
+    <AppLinksContext value={appLinks}>
+      {children}
+      {token && sessionStatus !== 'starting' ? (
+        <SignInLinkSheet
+          key={token}
+          token={token}
+          isPasswordResetRequested={isPasswordResetRequested}
+          onClose={() => setToken(null)}
+        />
+      ) : null}
+    </AppLinksContext>
+  );
+}
