@@ -1,20 +1,28 @@
+import { rmSync } from 'node:fs';
 import { Database } from 'node-sqlite3-wasm';
 
 /**
- * SQLite with FTS5 for Jest and benchmarks. Each call takes one statement.
+ * SQLite with FTS5 for Jest and benchmarks. Each call takes one statement. The
+ * database is in memory unless `filePath` is given.
  *
  * @returns {{
  *   execute: (sql: string, parameters?: unknown[]) => Promise<object[]>,
  *   executeBatch: (statements: [string, unknown[]?][]) => Promise<void>,
  *   reset: () => Promise<void>,
+ *   close: () => void,
  * }}
  */
-export function createMemorySearchDatabase() {
+export function createMemorySearchDatabase({ filePath } = {}) {
   let database = null;
 
   function openDatabase() {
-    database ??= new Database();
+    database ??= new Database(filePath);
     return database;
+  }
+
+  function close() {
+    database?.close();
+    database = null;
   }
 
   return {
@@ -36,8 +44,11 @@ export function createMemorySearchDatabase() {
       }
     },
     async reset() {
-      database?.close();
-      database = null;
+      close();
+      if (filePath) {
+        rmSync(filePath, { force: true });
+      }
     },
+    close,
   };
 }
