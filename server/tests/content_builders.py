@@ -88,3 +88,20 @@ def get_ids(records: list[Json]) -> set[str]:
 def read_invalid_fields(response: Response) -> set[str]:
     assert response.status_code == 422, response.text
     return set(response.json()["fields"])
+
+
+def list_revisions(admin: Account, item: Json) -> list[Json]:
+    return read_json(admin.get(f"/content/{item['id']}/revisions"))
+
+
+def post_restore(admin: Account, item: Json, revision_version: int, **request: Any) -> Response:
+    path = f"/content/{item['id']}/revisions/{revision_version}/restore"
+    return admin.post(path, json={"version": item["version"]} | request)
+
+
+def put_pending_change(admin: Account, item: Json, **changes: Any) -> Response:
+    return admin.put(f"/content/{item['id']}/pending-change", json=item | changes)
+
+
+def get_doses(items: list[Json]) -> list[float]:
+    return [row["dosePerKg"] for item in items for row in item["doseRows"]]

@@ -15,14 +15,11 @@ from tests.content_builders import (
     create_medication,
     delete_item,
     fetch_changes,
+    get_doses,
     get_ids,
     put_pin,
     update_item,
 )
-
-
-def get_doses(changes):
-    return [row["dosePerKg"] for item in changes["content"] for row in item["doseRows"]]
 
 
 async def save_without_commit(session, admin, item):
@@ -122,7 +119,7 @@ def test_a_dose_edit_held_open_across_a_sync_arrives(app, client, admin, member)
 
     after_commit = fetch_changes(member, during_edit)
 
-    assert (get_doses(during_edit), get_doses(after_commit)) == ([0.2], [0.1])
+    assert (get_doses(during_edit["content"]), get_doses(after_commit["content"])) == ([0.2], [0.1])
 
 
 def test_an_edit_committed_during_a_sync_arrives_with_the_next(app, monkeypatch, admin, member):
@@ -140,7 +137,7 @@ def test_an_edit_committed_during_a_sync_arrives_with_the_next(app, monkeypatch,
     first = fetch_changes(member)
     second = fetch_changes(member, first)
 
-    assert (get_doses(first), get_doses(second)) == ([0.2], [0.1])
+    assert (get_doses(first["content"]), get_doses(second["content"])) == ([0.2], [0.1])
 
 
 def test_a_cursor_lost_in_a_database_restore_gives_a_full_sync(admin, member, database):

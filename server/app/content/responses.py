@@ -84,7 +84,8 @@ async def _add_admin_fields(
         .where(condition, ContentItem.status == "draft", ContentItem.type == "medication")
         .order_by(Revision.version)
     )
-    for item_id, rows in dict(published_dose_rows.all()).items():
+    last_rows_by_item_id: dict[UUID, list[object]] = dict(published_dose_rows.all())
+    for item_id, rows in last_rows_by_item_id.items():
         responses[item_id].last_published_dose_rows = [
             DoseRowFields.model_validate(row) for row in rows
         ]

@@ -1,6 +1,7 @@
 """Admin writes of content. Each may be called many times in one transaction."""
 
-from uuid import UUID
+from collections.abc import Sequence
+from uuid import UUID, uuid4
 
 from sqlalchemy import delete, exists, select
 from sqlalchemy.ext.asyncio import AsyncSession
@@ -16,7 +17,7 @@ from app.content.schemas import (
     Publication,
 )
 from app.content.validation import validate_snapshot
-from app.content.versions import Edit, save_version, unlink_dose_rows
+from app.content.versions import Edit, assign_next_version, save_version, unlink_dose_rows
 from app.documents.visibility import refresh_visibility
 from app.errors import ApiError, build_validation_error
 from app.organizations.changes import begin_change, record_deletion
@@ -45,6 +46,23 @@ async def create_item(session: AsyncSession, member: Member, request: ContentCre
     await validate_snapshot(session, member.org_id, request)
     await save_version(session, item, request, edit, request.publication)
     return item
+
+
+async def create_drafts(
+    session: AsyncSession, member: Member, snapshots: Sequence[ContentSnapshot]
+) -> list[ContentItem]:
+    """Insert validated `snapshots` as new drafts, without a statement for each item."""
+    edit = await begin_edit(session, member)
+    items = []
+    for snapshot in snapshots:
+        item = ContentItem(id=uuid4(), org_id=member.org_id, version=0, removed_medication_links=[])
+        assign_next_version(item, snapshot.model_copy(update={"status": "draft"}), edit)
+        items.append(item)
+    session.add_all(items)
+    await session.flush()
+    document_ids = {document_id for item in items for document_id in item.referenced_document_ids}
+    await refresh_visibility(session, member.org_id, document_ids, edit.changed_at)
+    return items
 
 
 async def update_item(
@@ -92,8 +110,7 @@ async def delete_item(session: AsyncSession, member: Member, item_id: UUID) -> N
     await record_deletion(session, item.org_id, item.id, edit.changed_at)
     await session.delete(item)
     await session.flush()
-    if document_ids:
-        await refresh_visibility(session, member.org_id, document_ids, edit.changed_at)
+    await refresh_visibility(session, member.org_id, document_ids, edit.changed_at)
 
 
 async def attach_document(

@@ -61,15 +61,12 @@ async def save_version(
         edit,
     )
 
-    _apply_snapshot(item, snapshot)
-    item.version += 1
-    item.updated_at = item.admin_updated_at = edit.changed_at
-    item.updated_by = edit.author_id
+    assign_next_version(item, snapshot, edit)
     session.add(item)
     await session.flush()
 
-    if document_ids := previous_document_ids | item.referenced_document_ids:
-        await refresh_visibility(session, item.org_id, document_ids, edit.changed_at)
+    document_ids = previous_document_ids | item.referenced_document_ids
+    await refresh_visibility(session, item.org_id, document_ids, edit.changed_at)
     if was_published:
         await end_revision(session, item, edit.changed_at)
     if item.is_published:
@@ -128,7 +125,10 @@ def remove_links(
     ]
 
 
-def _apply_snapshot(item: ContentItem, snapshot: ContentSnapshot) -> None:
+def assign_next_version(item: ContentItem, snapshot: ContentSnapshot, edit: Edit) -> None:
+    item.version += 1
+    item.updated_at = item.admin_updated_at = edit.changed_at
+    item.updated_by = edit.author_id
     body = snapshot.body
     if snapshot.type == "checklist" and body.format is None:
         body = body.model_copy(update={"format": "standard"})

@@ -92,8 +92,6 @@ async def record_revision(
 
 
 async def _list_files(session: AsyncSession, item: ContentItem) -> list[RevisionFile]:
-    if not item.file_references:
-        return []
     documents = await get_documents_by_id(session, item.org_id, item.referenced_document_ids)
     return [
         RevisionFile(
