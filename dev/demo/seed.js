@@ -123,6 +123,48 @@ async function createContent(sendRequest) {
   }
 }
 
+function configureArrestTimer(sendRequest, organizationId) {
+  const getRowIds = (title, ...rowKeys) =>
+    rowKeys.map(rowKey => getDemoId(`${title}/${rowKey}`));
+  const arrest = {
+    protocolId: getDemoId('Cardiac arrest'),
+    adultEpinephrineRowIds: getRowIds('Epinephrine', 'adultArrest'),
+    pediatricEpinephrineRowIds: getRowIds('Epinephrine', 'pediatricArrest'),
+    adultShockRowIds: getRowIds('Defibrillation', 'adult'),
+    pediatricShockRowIds: getRowIds(
+      'Defibrillation',
+      'pediatricFirst',
+      'pediatricLater',
+    ),
+  };
+  return sendRequest('PUT', `/organizations/${organizationId}`, {
+    settings: { arrest },
+  });
+}
+
+/** Publishes a dose change that members must acknowledge. */
+async function lowerKetamineMaximum(sendRequest) {
+  const path = `/content/${getDemoId('Ketamine')}`;
+  const item = await sendRequest('GET', path);
+  const [notes, ...otherSections] = item.body.sections;
+  const markdown =
+    'Give over 2 minutes. Reassess pain every 5 minutes and monitor capnography.';
+  return sendRequest('PUT', path, {
+    ...item,
+    body: {
+      ...item.body,
+      sections: [{ ...notes, markdown }, ...otherSections],
+    },
+    doseRows: item.doseRows.map(row => ({ ...row, maxDose: 25 })),
+    publication: {
+      changeNote:
+        'Lower single-dose limit for ketamine. Read before your next shift.',
+      requiresAcknowledgement: true,
+      notifyMembers: true,
+    },
+  });
+}
+
 /** Pins Medical items only, so that Operations shows the empty state. */
 async function createPins(sendRequest, hospitalId) {
   const targets = [
@@ -174,7 +216,7 @@ async function seedDemoOrganization(apiUrl) {
   const hospitals = await Promise.all(
     HOSPITALS.map(hospital => sendAdminRequest('POST', '/hospitals', hospital)),
   );
-  const [sendMemberRequest] = await Promise.all([
+  const [sendMemberRequest, sendCrewRequest] = await Promise.all([
     addMember(DEMO_LOGINS.member, 'Sam Ortega'),
     ...OTHER_CREW_NAMES.map(name =>
       addMember(
@@ -186,6 +228,12 @@ async function seedDemoOrganization(apiUrl) {
       ),
     ),
   ]);
+  await configureArrestTimer(sendAdminRequest, organization.id);
+  const ketamine = await lowerKetamineMaximum(sendAdminRequest);
+  await sendCrewRequest(
+    'PUT',
+    `/content/${ketamine.id}/acknowledgements/${ketamine.version}`,
+  );
   await createPins(sendAdminRequest, hospitals[0].id);
   await createPins(sendMemberRequest, hospitals[0].id);
   for (const notification of NOTIFICATIONS) {

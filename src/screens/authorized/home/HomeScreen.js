@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { useSelector } from 'react-redux';
 import { FieldRow, ModeToggle, Screen } from '../../../components';
+import { ReviewList } from '../../../components/changes/ReviewList';
 import { SyncedEmptyState } from '../../../components/library/SyncedEmptyState';
 import { PatientBar } from '../../../components/patient/PatientBar';
 import { SetPatientButton } from '../../../components/patient/SetPatientButton';
@@ -67,6 +68,7 @@ export function HomeScreen({ navigation }) {
           onAction={() => navigation.navigate('Library')}
         />
       )}
+      <ReviewList />
       <RecentList mode={mode} pins={pins} />
     </Screen>
   );

@@ -9,6 +9,7 @@ import {
   RowGroup,
   Screen,
 } from '../../../components';
+import { ChangeNotice } from '../../../components/changes/ChangeNotice';
 import { PinButton } from '../../../components/pins/PinButton';
 import { selectIsAdmin } from '../../../redux/slices/sessionSlice';
 import { getContentType } from '../../../utils/contentTypes';
@@ -55,6 +56,7 @@ export function ContentNotices({ item }) {
       {item.status === 'draft' && (
         <Notice message="Draft. Members cannot see this yet." />
       )}
+      <ChangeNotice item={item} />
     </>
   );
 }

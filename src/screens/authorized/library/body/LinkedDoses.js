@@ -1,6 +1,7 @@
 import { useSelector } from 'react-redux';
 import { getDoseApplicability } from '../../../../calculators';
 import { Notice, ThemedText } from '../../../../components';
+import { DoseChangeBadge } from '../../../../components/changes/DoseChangeBadge';
 import { DoseChip } from '../../../../components/dose/DoseChip';
 import { usePatient } from '../../../../hooks/usePatient';
 import { selectContentItemsById } from '../../../../redux/slices/librarySlice';
@@ -48,6 +49,11 @@ export function LinkedDoses({ links, removedLinks }) {
           medication={medication}
           doseRow={doseRow}
           note={note}
+          badge={
+            doseRow && (
+              <DoseChangeBadge medication={medication} doseRowId={doseRow.id} />
+            )
+          }
         />
       ))}
     </>

@@ -2,6 +2,7 @@ import Ban from 'lucide-react-native/icons/ban';
 import { Fragment } from 'react';
 import { POPULATION_LABELS } from '../../../../calculators';
 import { Card, GroupLabel, Notice, ThemedText } from '../../../../components';
+import { DoseChangeBadge } from '../../../../components/changes/DoseChangeBadge';
 import { DoseChip } from '../../../../components/dose/DoseChip';
 
 const listIndications = doseRows =>
@@ -41,6 +42,9 @@ export function MedicationBody({ item, population, dosesFooter }) {
                   medication={item}
                   doseRow={row}
                   showsMedicationName={false}
+                  badge={
+                    <DoseChangeBadge medication={item} doseRowId={row.id} />
+                  }
                 />
               ))}
           </Fragment>
