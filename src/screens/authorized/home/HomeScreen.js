@@ -5,6 +5,8 @@ import { useSelector } from 'react-redux';
 import { FieldRow, ModeToggle, Screen } from '../../../components';
 import { ReviewList } from '../../../components/changes/ReviewList';
 import { SyncedEmptyState } from '../../../components/library/SyncedEmptyState';
+import { AlertPermissionCard } from '../../../components/notifications/AlertPermissionCard';
+import { NotificationBell } from '../../../components/notifications/NotificationBell';
 import { PatientBar } from '../../../components/patient/PatientBar';
 import { SetPatientButton } from '../../../components/patient/SetPatientButton';
 import { useNow } from '../../../hooks/useNow';
@@ -41,6 +43,7 @@ export function HomeScreen({ navigation }) {
     <Screen
       title={organization?.name}
       subtitle={syncSummary}
+      actions={<NotificationBell />}
       headerContent={
         <>
           <ModeToggle />
@@ -70,6 +73,7 @@ export function HomeScreen({ navigation }) {
       )}
       <ReviewList />
       <RecentList mode={mode} pins={pins} />
+      <AlertPermissionCard isDismissible />
     </Screen>
   );
 }

@@ -1,0 +1,163 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AppState } from 'react-native';
+import {
+  addMember,
+  buildHospital,
+  createOrganization,
+  renderApp,
+} from '../support';
+
+const DOOR_CODE = '0042#';
+const POSITION = { lat: 40, lng: -105 };
+const HOSPITALS = [
+  buildHospital({
+    name: 'Zenith Medical',
+    lat: 40.01,
+    lng: -105,
+    doorCodes: [{ label: 'Ambulance bay', code: DOOR_CODE }],
+  }),
+  buildHospital({
+    name: 'Birch Falls',
+    lat: 40.5,
+    lng: -105,
+    capabilities: ['trauma2'],
+  }),
+  buildHospital({ name: 'Alder Valley', lat: null, lng: null }),
+];
+
+let account;
+
+const pressControl = async (role, name) =>
+  fireEvent.press(await screen.findByRole(role, { name }));
+const listHospitalNames = () =>
+  screen
+    .getAllByText(/^(Alder Valley|Birch Falls|Zenith Medical)$/)
+    .map(text => text.props.children);
+
+beforeAll(async () => {
+  const organization = await createOrganization();
+  for (const hospital of HOSPITALS) {
+    await organization.admin.sendRequest('POST', '/hospitals', hospital);
+  }
+  account = await addMember(organization);
+});
+
+afterEach(() => jest.useRealTimers());
+
+async function openHospitals(locationPermission = 'denied') {
+  const device = await renderApp({
+    account,
+    locationPermission,
+    position: POSITION,
+  });
+  await device.navigate('Tabs', { screen: 'Hospitals' });
+  await screen.findByText('Zenith Medical');
+  return device;
+}
+
+async function openHospitalDetail() {
+  const device = await openHospitals();
+  await pressControl('button', /^Zenith Medical/);
+  await screen.findByText('Door codes');
+  return device;
+}
+
+async function revealDoorCode() {
+  await pressControl('button', 'Show Ambulance bay door code');
+  await screen.findByText(DOOR_CODE);
+}
+
+describe('with location denied', () => {
+  test('hospitals are sorted by name, with no distance', async () => {
+    await openHospitals();
+
+    expect(listHospitalNames()).toEqual([
+      'Alder Valley',
+      'Birch Falls',
+      'Zenith Medical',
+    ]);
+    expect(screen.queryByText(/\bmi$/)).toBeNull();
+  });
+
+  test('a door code is masked until it is tapped', async () => {
+    await openHospitalDetail();
+    expect(screen.queryByText(DOOR_CODE)).toBeNull();
+
+    await pressControl('button', 'Show Ambulance bay door code');
+
+    expect(await screen.findByText(DOOR_CODE)).toBeOnTheScreen();
+  });
+
+  test('Directions gives the map app the location and no door code', async () => {
+    const { controls } = await openHospitalDetail();
+    await revealDoorCode();
+
+    await pressControl('button', 'Directions');
+
+    expect(controls.getCalls('linking.openDirections')).toEqual([
+      [
+        {
+          name: 'Zenith Medical',
+          addressText: '1200 River Road',
+          lat: 40.01,
+          lng: -105,
+        },
+      ],
+    ]);
+  });
+});
+
+test('granting location sorts nearest first, with no coordinates last', async () => {
+  await openHospitals('undetermined');
+
+  await pressControl('button', /^Show nearest first/);
+
+  await screen.findByText('0.7 mi');
+  expect(listHospitalNames()).toEqual([
+    'Zenith Medical',
+    'Birch Falls',
+    'Alder Valley',
+  ]);
+});
+
+test('a door code masks again after 15 seconds', async () => {
+  await openHospitalDetail();
+  jest.useFakeTimers();
+  await revealDoorCode();
+
+  await act(async () => jest.advanceTimersByTime(15_000));
+
+  expect(screen.queryByText(DOOR_CODE)).toBeNull();
+});
+
+test('a door code masks when the app leaves the foreground', async () => {
+  await openHospitalDetail();
+  AppState.addEventListener.mockClear();
+  await revealDoorCode();
+
+  await act(async () =>
+    AppState.addEventListener.mock.calls.forEach(([, listener]) =>
+      listener('inactive'),
+    ),
+  );
+
+  expect(screen.queryByText(DOOR_CODE)).toBeNull();
+});
+
+test('searching for a door code finds nothing', async () => {
+  const device = await renderApp({ account });
+
+  await device.navigate('Search', { query: '0042' });
+
+  expect(await screen.findByText(/^No match/)).toBeOnTheScreen();
+  expect(screen.queryByText(/Zenith/)).toBeNull();
+});
+
+test('a hospital’s search result shows no door code', async () => {
+  const device = await renderApp({ account });
+
+  await device.navigate('Search', { query: 'Zenith' });
+
+  await screen.findByRole('button', { name: /Zenith Medical/ });
+  expect(screen.queryByText(/0042/)).toBeNull();
+});
