@@ -131,6 +131,15 @@ const isInBand = (value, min, max) =>
 export const isInWeightBand = (doseRow, weightKg) =>
   isInBand(weightKg, doseRow.minWeightKg, doseRow.maxWeightKg);
 
+export const isInAgeBand = (doseRow, ageMonths) =>
+  isInBand(ageMonths, doseRow.minAgeMonths, doseRow.maxAgeMonths);
+
+export const hasWeightBand = doseRow =>
+  Boolean(doseRow.minWeightKg) || isPresent(doseRow.maxWeightKg);
+
+export const hasAgeBand = doseRow =>
+  Boolean(doseRow.minAgeMonths) || isPresent(doseRow.maxAgeMonths);
+
 /**
  * @param {object} doseRow
  * @param {Patient} patient
@@ -138,7 +147,6 @@ export const isInWeightBand = (doseRow, weightKg) =>
  */
 export function getDoseApplicability(doseRow, patient) {
   const { weightKg, ageMonths, population } = patient ?? {};
-  const { minAgeMonths, maxAgeMonths } = doseRow;
   assertInRange('weightKg', weightKg);
   assertOneOf('population', population, POPULATIONS);
   if (isPresent(ageMonths)) {
@@ -148,13 +156,11 @@ export function getDoseApplicability(doseRow, patient) {
   if (doseRow.population !== population || !isInWeightBand(doseRow, weightKg)) {
     return 'notApplicable';
   }
-  if (!minAgeMonths && !isPresent(maxAgeMonths)) {
+  if (!hasAgeBand(doseRow)) {
     return 'applicable';
   }
   if (!isPresent(ageMonths)) {
     return 'ageRequired';
   }
-  return isInBand(ageMonths, minAgeMonths, maxAgeMonths)
-    ? 'applicable'
-    : 'notApplicable';
+  return isInAgeBand(doseRow, ageMonths) ? 'applicable' : 'notApplicable';
 }

@@ -6,15 +6,18 @@ import {
   getRuleUnit,
   isPresent,
 } from './doseRow';
+import { calculateDropsPerMinute } from './flowRates';
 import { formatQuantity, formatRange } from './format';
 import { formatFormulaWeight } from './measures';
 
 const SMALL_VOLUME_LIMIT_ML = 0.1;
 const MINUTES_PER_HOUR = 60;
 
+const getConcentration = doseRow =>
+  getDoseUnit(doseRow) === 'mL' ? 1 : doseRow.concentrationPerMl;
+
 function formatHourlyVolume(doseRow, weightKg) {
-  const concentrationPerMl =
-    getDoseUnit(doseRow) === 'mL' ? 1 : doseRow.concentrationPerMl;
+  const concentrationPerMl = getConcentration(doseRow);
   if (!isPresent(concentrationPerMl)) {
     return null;
   }
@@ -95,6 +98,19 @@ export function formatDose(doseRow, weightKg) {
     ...notes.map(note => note.text),
   ].join('. ');
   return { dose, amountText, volumeText, preparationText, notes, summaryText };
+}
+
+/** The drip rate of an infusion row that has a volume: `13 gtt/min`. */
+export function formatDoseDripRate(doseRow, weightKg, dropFactor) {
+  const [lowerRate, upperRate] = calculateExactDoses(doseRow, weightKg).map(
+    ({ exactAmount }) =>
+      calculateDropsPerMinute(
+        exactAmount,
+        getConcentration(doseRow),
+        dropFactor,
+      ),
+  );
+  return formatRange(lowerRate, upperRate, 'gtt/min');
 }
 
 /** The steps from the rule to the volume, one line each, before rounding. */

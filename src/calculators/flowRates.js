@@ -12,7 +12,7 @@ export const RESIDUAL_PRESSURE_PSI = 200;
  * Whole drops for a flow of `dividend` ÷ `divisor` mL/min. Dividing last keeps
  * a repeating decimal from hiding an exact half.
  */
-function calculateDropsPerMinute(dividend, divisor, dropFactor) {
+export function calculateDropsPerMinute(dividend, divisor, dropFactor) {
   assertOneOf('dropFactor', dropFactor, DROP_FACTORS);
   return roundToPlaces(Decimal(dividend).times(dropFactor).div(divisor), 0);
 }
@@ -45,6 +45,18 @@ export function calculateInfusionRate({
       dropFactor,
     ),
   };
+}
+
+/** The concentration of `drugMg` in a bag, in `unit` (`'mg'` or `'mcg'`) per mL. */
+export function calculateBagConcentration({ drugMg, volumeMl, unit }) {
+  assertInRange('drugMg', drugMg);
+  assertInRange('volumeMl', volumeMl);
+  assertOneOf('unit', unit, ['mg', 'mcg']);
+  return Decimal(drugMg)
+    .times(unit === 'mcg' ? 1000 : 1)
+    .div(volumeMl)
+    .prec(6)
+    .toNumber();
 }
 
 export function calculateOxygenDuration({

@@ -1,7 +1,7 @@
 import { formatCount } from '../utils/text';
 import { Decimal, roundToPlaces } from './decimal';
 import { formatQuantity } from './format';
-import { parseInRange, RANGES } from './ranges';
+import { isInRange, parseInRange, RANGES } from './ranges';
 
 const KG_PER_LB = 0.45359237;
 const CM_PER_INCH = 2.54;
@@ -9,6 +9,8 @@ const DAYS_PER_MONTH = 30.4375;
 
 // The kilogram range in pounds, rounded inward.
 const WEIGHT_LB_RANGE = { min: 1.2, max: 661, unit: 'lb' };
+
+const FEET_RANGE = { min: 0, max: 8, unit: 'ft', isInteger: true };
 
 const AGE_UNITS = {
   days: {
@@ -41,8 +43,40 @@ export function parseAge(text, unit) {
   return convertField(parseInRange(text, range), convertToMonths);
 }
 
-export function convertInchesToCm(inches) {
-  return Decimal(inches).times(CM_PER_INCH).toNumber();
+/**
+ * Reads feet and inches as centimeters. Either may be empty, and inches run
+ * past 11 only without feet.
+ *
+ * @returns {{value: number | null, feetError: string | null, inchesError: string | null}}
+ */
+export function parseFeetAndInches(feetText, inchesText) {
+  const isFeetEmpty = feetText.trim() === '';
+  const isInchesEmpty = inchesText.trim() === '';
+  const feet = parseInRange(
+    isFeetEmpty && !isInchesEmpty ? '0' : feetText,
+    FEET_RANGE,
+  );
+  const inches = parseInRange(isInchesEmpty ? '0' : inchesText, {
+    min: 0,
+    max: feet.value ? 11.9 : 98,
+    unit: 'in',
+  });
+  const errors = { feetError: feet.error, inchesError: inches.error };
+  if (feet.error || inches.error) {
+    return { value: null, ...errors };
+  }
+  const lengthCm = Decimal(feet.value)
+    .times(12)
+    .plus(inches.value)
+    .times(CM_PER_INCH)
+    .toNumber();
+  return isInRange(lengthCm, RANGES.lengthCm)
+    ? { value: lengthCm, ...errors }
+    : {
+        value: null,
+        feetError: 'Enter above 0, up to 8 ft 2 in',
+        inchesError: null,
+      };
 }
 
 export function convertCmToInches(lengthCm) {

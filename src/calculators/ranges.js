@@ -19,6 +19,7 @@ export const RANGES = {
   heightCm: { min: 152, max: 250, unit: 'cm' },
   lengthCm: { min: 0, max: 250, unit: 'cm', excludesMin: true },
   doseValue: { min: 0, max: 1e9, excludesMin: true },
+  drugMg: { min: 0.01, max: 100000, unit: 'mg' },
   volumeMl: { min: 1, max: 10000, unit: 'mL' },
   durationMinutes: { min: 1, max: 1440, unit: 'min' },
   tbsaPercent: { min: 0, max: 100, unit: '%' },
@@ -70,7 +71,7 @@ function formatRangeError(value, { min, max, unit, excludesMin, isInteger }) {
   if (excludesMin) {
     return value > max
       ? `Enter ${maxText} or less`
-      : `Enter more than ${formatNumber(min)}`;
+      : `Enter a number above ${formatNumber(min)}`;
   }
   const kindText = isInteger ? 'a whole number, ' : '';
   return `Enter ${kindText}${formatNumber(min)} to ${maxText}`;

@@ -3,6 +3,7 @@ import { ThemedText, Touchable } from '..';
 import { useSurfaceColor } from '../../hooks/useSurfaceColor';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, sizes, spacing } from '../../styles';
+import { splitIntoRows } from '../../utils/splitIntoRows';
 
 // The screen's gutters plus a card's padding.
 const HORIZONTAL_INSET = 4 * spacing.lg;
@@ -83,19 +84,17 @@ export function ChoiceGrid({
       aria-label={label}
       style={styles.grid}
     >
-      {Array.from({ length: rowCount }, (_, rowIndex) => (
+      {splitIntoRows(options, rowLength).map((rowOptions, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          {options
-            .slice(rowIndex * rowLength, (rowIndex + 1) * rowLength)
-            .map(option => (
-              <ChoiceTile
-                key={option.value}
-                option={option}
-                isRadio={isRadio}
-                isSelected={option.value === value}
-                onPress={() => onSelect(option.value)}
-              />
-            ))}
+          {rowOptions.map(option => (
+            <ChoiceTile
+              key={option.value}
+              option={option}
+              isRadio={isRadio}
+              isSelected={option.value === value}
+              onPress={() => onSelect(option.value)}
+            />
+          ))}
         </View>
       ))}
     </View>

@@ -1,3 +1,7 @@
-export const tabRoutes = {};
+import { PatientCardScreen } from '../../screens/authorized/tools/patient/PatientCardScreen';
+import { ToolScreen } from '../../screens/authorized/tools/ToolScreen';
+import { ToolsScreen } from '../../screens/authorized/tools/ToolsScreen';
 
-export const stackRoutes = {};
+export const tabRoutes = { Tools: ToolsScreen };
+
+export const stackRoutes = { Tool: ToolScreen, PatientCard: PatientCardScreen };

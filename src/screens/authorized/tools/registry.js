@@ -15,6 +15,30 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import Spline from 'lucide-react-native/icons/spline';
 import Syringe from 'lucide-react-native/icons/syringe';
 import Wind from 'lucide-react-native/icons/wind';
+import { BurnCalculator } from './burn/BurnCalculator';
+import { DoseCalculator } from './dosing/DoseCalculator';
+import { DripRateCalculator } from './dosing/DripRateCalculator';
+import { InfusionRateCalculator } from './dosing/InfusionRateCalculator';
+import { FireFlowCalculator } from './fireground/FireFlowCalculator';
+import { PumpPressureCalculator } from './fireground/PumpPressureCalculator';
+import { SmoothBoreCalculator } from './fireground/SmoothBoreCalculator';
+import {
+  EttSizeCalculator,
+  PediatricVitalsCalculator,
+} from './pediatric/AgeCalculators';
+import { BroselowCalculator } from './pediatric/BroselowCalculator';
+import { ScoreCalculator } from './scores/ScoreCalculator';
+import {
+  APGAR_SCORE,
+  CINCINNATI_SCORE,
+  GCS_SCORE,
+  RACE_SCORE,
+} from './scores/scoreDefinitions';
+import {
+  IdealBodyWeightCalculator,
+  TidalVolumeCalculator,
+} from './ventilation/HeightCalculators';
+import { OxygenDurationCalculator } from './ventilation/OxygenDurationCalculator';
 
 /**
  * @typedef {object} Tool
@@ -27,6 +51,7 @@ import Wind from 'lucide-react-native/icons/wind';
  * @property {string[]} keywords Other words that search finds it by.
  * @property {React.ComponentType} [Component] Shown by the Tool route, with
  *   the `tool` and the route's params as props.
+ * @property {import('./scores/ScoreCalculator').Score} [score] For ScoreCalculator.
  * @property {string} [routeName] Opened in place of the Tool route.
  */
 
@@ -41,6 +66,7 @@ export const TOOLS = [
       title: 'Weight-based dose',
       subtitle: 'mg and mL',
       icon: Syringe,
+      Component: DoseCalculator,
       keywords: ['dosing', 'drug', 'mg/kg', 'syringe'],
     },
     {
@@ -48,6 +74,7 @@ export const TOOLS = [
       title: 'Drip rate',
       subtitle: 'gtt/min',
       icon: IvBag,
+      Component: DripRateCalculator,
       keywords: ['drops', 'IV', 'fluid', 'drop factor'],
     },
     {
@@ -55,6 +82,7 @@ export const TOOLS = [
       title: 'Infusion rate',
       subtitle: 'Dose to mL/h',
       icon: Pipette,
+      Component: InfusionRateCalculator,
       keywords: ['drip', 'pump', 'pressor', 'mcg/kg/min', 'gtt'],
     },
   ]),
@@ -64,6 +92,8 @@ export const TOOLS = [
       title: 'GCS',
       subtitle: 'Consciousness',
       icon: Eye,
+      Component: ScoreCalculator,
+      score: GCS_SCORE,
       keywords: ['Glasgow Coma Scale', 'head injury', 'neuro', 'score'],
     },
     {
@@ -71,6 +101,8 @@ export const TOOLS = [
       title: 'Cincinnati',
       subtitle: 'Stroke screen',
       icon: ScanFace,
+      Component: ScoreCalculator,
+      score: CINCINNATI_SCORE,
       keywords: ['CPSS', 'CVA', 'FAST', 'facial droop', 'scale'],
     },
     {
@@ -78,6 +110,8 @@ export const TOOLS = [
       title: 'RACE scale',
       subtitle: 'Large-vessel stroke',
       icon: Brain,
+      Component: ScoreCalculator,
+      score: RACE_SCORE,
       keywords: ['LVO', 'CVA', 'occlusion', 'score'],
     },
     {
@@ -85,6 +119,7 @@ export const TOOLS = [
       title: 'Burn',
       subtitle: '%TBSA and Parkland',
       icon: Flame,
+      Component: BurnCalculator,
       keywords: [
         'burns',
         'assessment',
@@ -100,6 +135,7 @@ export const TOOLS = [
       title: 'Broselow',
       subtitle: 'Length to color',
       icon: Ruler,
+      Component: BroselowCalculator,
       keywords: ['tape', 'pediatric', 'child', 'weight', 'zone'],
     },
     {
@@ -107,6 +143,8 @@ export const TOOLS = [
       title: 'APGAR',
       subtitle: 'Newborn',
       icon: Baby,
+      Component: ScoreCalculator,
+      score: APGAR_SCORE,
       keywords: ['birth', 'delivery', 'neonate', 'score'],
     },
     {
@@ -114,6 +152,7 @@ export const TOOLS = [
       title: 'Pediatric vitals',
       subtitle: 'Normal by age',
       icon: HeartPulse,
+      Component: PediatricVitalsCalculator,
       keywords: [
         'vital signs',
         'heart rate',
@@ -128,6 +167,7 @@ export const TOOLS = [
       title: 'ETT size',
       subtitle: 'Tube and depth',
       icon: Spline,
+      Component: EttSizeCalculator,
       keywords: ['endotracheal', 'intubation', 'airway', 'pediatric', 'cuffed'],
     },
   ]),
@@ -137,6 +177,7 @@ export const TOOLS = [
       title: 'Ideal body weight',
       subtitle: 'IBW from height',
       icon: PersonHeight,
+      Component: IdealBodyWeightCalculator,
       keywords: ['Devine', 'predicted'],
     },
     {
@@ -144,6 +185,7 @@ export const TOOLS = [
       title: 'Tidal volume',
       subtitle: '6–8 mL/kg IBW',
       icon: Wind,
+      Component: TidalVolumeCalculator,
       keywords: ['ventilator', 'Vt', 'lung'],
     },
     {
@@ -151,6 +193,7 @@ export const TOOLS = [
       title: 'Oxygen duration',
       subtitle: 'Minutes left',
       icon: Cylinder,
+      Component: OxygenDurationCalculator,
       keywords: ['O2', 'cylinder', 'tank', 'bottle'],
     },
   ]),
@@ -160,6 +203,7 @@ export const TOOLS = [
       title: 'Pump pressure',
       subtitle: 'With friction loss',
       icon: Gauge,
+      Component: PumpPressureCalculator,
       keywords: ['PDP', 'discharge', 'hose', 'hydraulics', 'psi'],
     },
     {
@@ -167,6 +211,7 @@ export const TOOLS = [
       title: 'Smooth-bore flow',
       subtitle: 'Tip size to gpm',
       icon: Droplets,
+      Component: SmoothBoreCalculator,
       keywords: ['nozzle', 'solid stream', 'hydraulics'],
     },
     {
@@ -174,6 +219,7 @@ export const TOOLS = [
       title: 'Needed fire flow',
       subtitle: 'Building size to gpm',
       icon: FireExtinguisher,
+      Component: FireFlowCalculator,
       keywords: ['NFA', 'NFF', 'water supply', 'exposures'],
     },
   ]),
