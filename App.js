@@ -9,6 +9,7 @@ import { ThemeProvider } from './src/components/ThemeProvider';
 import { ToastHost } from './src/components/ToastHost';
 import { ServicesContext } from './src/hooks/useServices';
 import { useSyncTriggers } from './src/hooks/useSyncTriggers';
+import { DeviceEventRouter } from './src/navigation/DeviceEventRouter';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { startApp } from './src/redux/sessionThunks';
 import { createAppStore } from './src/redux/store';
@@ -36,7 +37,9 @@ export function App({ services, store: sharedStore }) {
           <Provider store={store}>
             <ThemeProvider>
               <AppLifecycle />
-              <RootNavigator />
+              <DeviceEventRouter>
+                <RootNavigator />
+              </DeviceEventRouter>
               <ToastHost />
             </ThemeProvider>
           </Provider>
