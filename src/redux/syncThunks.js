@@ -6,7 +6,7 @@ import { pullChanges } from '../sync/pullChanges';
 import { changesCommitted } from './actions';
 import { saveDeviceState } from './deviceState';
 import { syncFiles } from './fileThunks';
-import { completeJoin, handleSessionError, startApp } from './sessionThunks';
+import { completeJoin, handleSessionError } from './sessionThunks';
 import { selectOutboxEntries } from './slices/outboxSlice';
 import { syncStateChanged } from './slices/syncSlice';
 
@@ -112,12 +112,6 @@ export const syncNow =
       await dispatch(saveDeviceState());
     }
   };
-
-/** For background fetch, which can start before the app has opened its cache. */
-export const syncInBackground = () => async dispatch => {
-  await dispatch(startApp());
-  await dispatch(syncNow());
-};
 
 /** Receives every failed request of the signed-in user. */
 export const handleApiError = error => dispatch => {

@@ -11,7 +11,6 @@ import { signOut } from './sessionThunks';
 import { selectContentItems, selectDocuments } from './slices/librarySlice';
 import { selectOrganization } from './slices/sessionSlice';
 import { selectSyncStatus } from './slices/syncSlice';
-import { syncInBackground } from './syncThunks';
 
 const ITEM = buildSyncedItem();
 const DOOR_CODES = [{ label: 'Bay', code: '0042#' }];
@@ -97,14 +96,14 @@ test('is offline after a failed sync, with the time of the last good one', async
   });
 });
 
-test('triggers during a sync, background fetch included, share one follow-up', async () => {
+test('triggers during a sync share one follow-up run', async () => {
   const { device, server } = context;
   const firstReply = holdReply(buildSyncReply());
   server.handlers['GET /sync'] = firstReply.handler;
   const firstSync = device.sync();
   await firstReply.started;
 
-  const laterSyncs = [device.sync(), device.dispatch(syncInBackground())];
+  const laterSyncs = [device.sync(), device.sync()];
   firstReply.release();
   await Promise.all([firstSync, ...laterSyncs]);
 
