@@ -78,21 +78,32 @@ export function hasSameRule(firstRow, secondRow) {
   );
 }
 
+/** The rule without its limits: `0.2 mg/kg`, `1–1.5 mg/kg`. */
+export function formatBaseDose(doseRow) {
+  const { dosePerKg, fixedDose, rangeUpperBound } = doseRow;
+  return formatRange(
+    dosePerKg ?? fixedDose,
+    rangeUpperBound,
+    getRuleUnit(doseRow),
+  );
+}
+
+/** `['min 0.1 mg', 'max 0.5 mg']`, without the limits that the row lacks. */
+export function listDoseLimits(doseRow) {
+  return Object.entries({ min: doseRow.minDose, max: doseRow.maxDose })
+    .filter(([, limit]) => isPresent(limit))
+    .map(
+      ([name, limit]) =>
+        `${name} ${formatQuantity(limit, getAmountUnit(doseRow))}`,
+    );
+}
+
 /** `0.2 mg/kg · max 10 mg`, or `Update the app` for an unsupported row. */
 export function formatDoseRule(doseRow) {
   // The population plays no part in the rule, so a row may omit it here.
-  if (!isDoseRowSupported({ ...doseRow, population: 'adult' })) {
-    return 'Update the app';
-  }
-  const { dosePerKg, fixedDose, rangeUpperBound, minDose, maxDose } = doseRow;
-  const amountUnit = getAmountUnit(doseRow);
-  return [
-    formatRange(dosePerKg ?? fixedDose, rangeUpperBound, getRuleUnit(doseRow)),
-    isPresent(minDose) && `min ${formatQuantity(minDose, amountUnit)}`,
-    isPresent(maxDose) && `max ${formatQuantity(maxDose, amountUnit)}`,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  return isDoseRowSupported({ ...doseRow, population: 'adult' })
+    ? [formatBaseDose(doseRow), ...listDoseLimits(doseRow)].join(' · ')
+    : 'Update the app';
 }
 
 /** `5 mg/mL`, or null for a row without a concentration. */

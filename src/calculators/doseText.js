@@ -1,9 +1,9 @@
 import { calculateDose, calculateExactDoses, calculateVolume } from './dose';
 import {
+  formatBaseDose,
   formatConcentration,
   getAmountUnit,
   getDoseUnit,
-  getRuleUnit,
   isPresent,
 } from './doseRow';
 import { calculateDropsPerMinute } from './flowRates';
@@ -115,7 +115,7 @@ export function formatDoseDripRate(doseRow, weightKg, dropFactor) {
 
 /** The steps from the rule to the volume, one line each, before rounding. */
 export function formatDoseFormula(doseRow, weightKg) {
-  const { dosePerKg, fixedDose, rangeUpperBound, isPerMinute } = doseRow;
+  const { dosePerKg, isPerMinute } = doseRow;
   const { amountText, volumeText } = formatDose(doseRow, weightKg);
   const exactDoses = calculateExactDoses(doseRow, weightKg);
   const formatAmounts = field => {
@@ -125,11 +125,7 @@ export function formatDoseFormula(doseRow, weightKg) {
     return formatRange(lowerAmount, upperAmount, getAmountUnit(doseRow));
   };
 
-  const ruleText = formatRange(
-    dosePerKg ?? fixedDose,
-    rangeUpperBound,
-    getRuleUnit(doseRow),
-  );
+  const ruleText = formatBaseDose(doseRow);
   let amountLine = isPresent(dosePerKg)
     ? `${ruleText} × ${formatFormulaWeight(weightKg)} = ${formatAmounts('ruleAmount')}`
     : `Fixed dose: ${ruleText}`;

@@ -1,9 +1,9 @@
-import { useNavigation } from '@react-navigation/native';
-import Calculator from 'lucide-react-native/icons/calculator';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import { StyleSheet, View } from 'react-native';
-import { Notice, ThemedIcon, ThemedText, Touchable } from '..';
+import { Notice, ThemedText, Touchable } from '..';
 import {
+  formatBaseDose,
   formatConcentration,
   formatDose,
   formatDoseCriteria,
@@ -11,6 +11,7 @@ import {
   formatRoute,
   getDoseApplicability,
   isDoseRowSupported,
+  listDoseLimits,
 } from '../../calculators';
 import { usePatient } from '../../hooks/usePatient';
 import { usePreviousDoseRow } from '../../hooks/usePreviousDoseRow';
@@ -30,7 +31,9 @@ function ChipTitle({ medication, doseRow, showsMedicationName }) {
         <Touchable
           role="link"
           onPress={() =>
-            navigation.navigate('ContentDetail', { id: medication.id })
+            navigation.dispatch(
+              StackActions.push('ContentDetail', { id: medication.id }),
+            )
           }
           style={styles.nameTarget}
         >
@@ -46,7 +49,34 @@ function ChipTitle({ medication, doseRow, showsMedicationName }) {
   );
 }
 
-function ChipBody({ medication, doseRow, note, showsMedicationName, badge }) {
+/** The patient's dose, or the rule itself when there is no patient. */
+function ChipFigures({ amountText, preparationText }) {
+  return (
+    <View style={styles.doseColumn}>
+      <ThemedText variant="dose" color="doseText" style={styles.figure}>
+        {amountText}
+      </ThemedText>
+      {preparationText ? (
+        <ThemedText
+          variant="secondaryBold"
+          color="doseText"
+          style={styles.figure}
+        >
+          {preparationText}
+        </ThemedText>
+      ) : null}
+    </View>
+  );
+}
+
+function ChipBody({
+  medication,
+  doseRow,
+  note,
+  showsMedicationName,
+  showsIndication = showsMedicationName,
+  badge,
+}) {
   const { colors } = useTheme();
   const navigation = useNavigation();
   const { patient, expiredPatient } = usePatient();
@@ -56,6 +86,9 @@ function ChipBody({ medication, doseRow, note, showsMedicationName, badge }) {
     applicability === 'applicable' && formatDose(doseRow, patient.weightKg);
   const isExcluded = applicability === 'notApplicable';
   const ruleText = formatDoseRule(doseRow);
+  const ruleDetailText = patient
+    ? ruleText
+    : joinParts(...listDoseLimits(doseRow), formatConcentration(doseRow));
   const warnings = [
     ...(doseText ? doseText.notes.map(({ text }) => text) : []),
     applicability === 'ageRequired' && 'This dose depends on age',
@@ -87,40 +120,22 @@ function ChipBody({ medication, doseRow, note, showsMedicationName, badge }) {
       <View style={styles.columns}>
         <View style={styles.ruleColumn}>
           <ChipTitle {...{ medication, doseRow, showsMedicationName }} />
-          <View style={styles.inert}>
-            <ThemedText
-              variant={patient ? 'secondary' : 'heading'}
-              color={patient ? 'textMuted' : 'doseText'}
-            >
-              {ruleText}
-            </ThemedText>
-          </View>
-        </View>
-        <View style={styles.doseColumn}>
-          {doseText ? (
-            <ThemedText variant="dose" color="doseText" style={styles.figure}>
-              {doseText.amountText}
-            </ThemedText>
-          ) : (
-            !patient && <ThemedIcon icon={Calculator} color="accentText" />
-          )}
-          {doseText?.preparationText ? (
-            <ThemedText
-              variant="secondaryBold"
-              color="doseText"
-              style={styles.figure}
-            >
-              {doseText.preparationText}
-            </ThemedText>
+          {ruleDetailText ? (
+            <View style={styles.inert}>
+              <ThemedText variant="secondary" color="textMuted">
+                {ruleDetailText}
+              </ThemedText>
+            </View>
           ) : null}
         </View>
+        {doseText && <ChipFigures {...doseText} />}
+        {!patient && <ChipFigures amountText={formatBaseDose(doseRow)} />}
       </View>
       <View style={styles.details}>
         <ThemedText variant="secondary" color="textMuted">
           {joinParts(
             formatDoseCriteria(doseRow),
-            doseRow.indication,
-            !patient && formatConcentration(doseRow),
+            showsIndication && doseRow.indication,
           )}
         </ThemedText>
         {isExcluded && (
@@ -160,6 +175,7 @@ function ChipBody({ medication, doseRow, note, showsMedicationName, badge }) {
  * @param {string} [props.note] The note of a protocol's link.
  * @param {boolean} [props.showsMedicationName] False on the medication's own
  *   page, which is the only place that shows a draft's doses.
+ * @param {boolean} [props.showsIndication] False under a heading that names it.
  * @param {React.ReactNode} [props.badge]
  */
 export function DoseChip({ showsMedicationName = true, ...bodyProps }) {

@@ -6,8 +6,7 @@ import {
   isDoseRowSupported,
   isInWeightBand,
 } from '../../calculators';
-import { useTheme } from '../../hooks/useTheme';
-import { radius, spacing } from '../../styles';
+import { spacing } from '../../styles';
 
 const EXAMPLE_WEIGHTS_KG = [3, 16, 70, 120];
 
@@ -26,45 +25,60 @@ function listExamples(doseRow) {
   }
 }
 
+const LIMIT_LABELS = { capped: 'capped', raised: 'raised to min' };
+
+function ExampleDose({ doseText }) {
+  const limitLabels = doseText.notes.map(note => LIMIT_LABELS[note.kind]);
+  return (
+    <>
+      <ThemedText variant="secondaryBold" color="doseText" style={styles.text}>
+        {doseText.amountText}
+      </ThemedText>
+      {[doseText.volumeText, ...limitLabels].filter(Boolean).map(line => (
+        <ThemedText
+          key={line}
+          variant="secondary"
+          color="textMuted"
+          style={styles.text}
+        >
+          {line}
+        </ThemedText>
+      ))}
+    </>
+  );
+}
+
 /**
  * What `doseRow` gives at four weights, so that an admin sees a misplaced
- * decimal point before publishing. Empty while the row is invalid.
+ * decimal point before publishing. Empty while the row is invalid. It sits
+ * under the row's rule, which names the concentration. `isCompact` is for half
+ * of a phone's width.
  */
-export function WorkedDoses({ doseRow }) {
-  const { colors } = useTheme();
+export function WorkedDoses({ doseRow, isCompact = false }) {
   const examples = isDoseRowSupported(doseRow) && listExamples(doseRow);
   if (!examples) {
     return null;
   }
   return (
-    <View style={[styles.table, { backgroundColor: colors.inset }]}>
-      <ThemedText variant="overline" color="textMuted">
-        Worked doses
-      </ThemedText>
+    <View role="group" aria-label="Worked doses" style={styles.table}>
       {examples.map(({ weightKg, doseText }) => (
-        <View key={weightKg} style={styles.row}>
-          <ThemedText
-            variant="secondary"
-            color="textMuted"
-            style={styles.weight}
-          >
+        <View
+          key={weightKg}
+          accessible
+          style={[styles.cell, isCompact && styles.compactCell]}
+        >
+          <ThemedText variant="captionBold" color="textMuted">
             {formatKilograms(weightKg)}
           </ThemedText>
           {isInWeightBand(doseRow, weightKg) ? (
-            <ThemedText
-              variant="secondaryBold"
-              color="doseText"
-              style={styles.dose}
-            >
-              {doseText.summaryText}
-            </ThemedText>
+            <ExampleDose doseText={doseText} />
           ) : (
             <ThemedText
               variant="secondary"
               color="textMuted"
-              style={styles.dose}
+              style={styles.text}
             >
-              Not for this weight
+              No dose
             </ThemedText>
           )}
         </View>
@@ -74,8 +88,8 @@ export function WorkedDoses({ doseRow }) {
 }
 
 const styles = StyleSheet.create({
-  table: { padding: spacing.md, gap: spacing.xs, borderRadius: radius.control },
-  row: { flexDirection: 'row', gap: spacing.sm },
-  weight: { minWidth: 52 },
-  dose: { flex: 1 },
+  table: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  cell: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
+  compactCell: { minWidth: '45%' },
+  text: { textAlign: 'center' },
 });

@@ -1,10 +1,12 @@
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import { EmptyState, Screen } from '../../../components';
+import { useRecentTarget } from '../../../hooks/useRecentTarget';
 import { getTool } from './registry';
 
 export function ToolScreen({ navigation, route }) {
   const { toolId, ...params } = route.params;
   const tool = getTool(toolId);
+  useRecentTarget('tool', toolId);
   if (!tool?.Component) {
     return (
       <Screen title="Tool">

@@ -19,14 +19,14 @@ function SurfaceList({ surfaces, marks, onPressSurface }) {
       {surfaces.map(surface => (
         <CheckRow
           key={surface.id}
-          label={formatSurfaceName(surface)}
-          description={
+          title={formatSurfaceName(surface)}
+          subtitle={
             marks[surface.id]
               ? `Burned: ${formatExtent(marks[surface.id]).toLowerCase()}`
               : null
           }
           isChecked={marks[surface.id] > 0}
-          onPress={() => onPressSurface(surface)}
+          onChange={() => onPressSurface(surface)}
         />
       ))}
     </View>

@@ -22,7 +22,11 @@ import { PatientSummary } from './PatientSummary';
 const renderDose = ({ medication, doseRow, heading }) => (
   <View style={styles.dose}>
     {heading && <GroupLabel>{heading}</GroupLabel>}
-    <DoseChip medication={medication} doseRow={doseRow} />
+    <DoseChip
+      medication={medication}
+      doseRow={doseRow}
+      showsIndication={false}
+    />
   </View>
 );
 
