@@ -5,12 +5,14 @@ export function ImageView({
   style,
   contentFit = 'cover',
   accessibilityLabel,
+  onError,
 }) {
   return (
     <Image
       source={{ uri }}
       resizeMode={contentFit}
       aria-label={accessibilityLabel}
+      onError={onError}
       style={style}
     />
   );

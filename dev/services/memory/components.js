@@ -36,7 +36,13 @@ export function PdfView({
   );
 }
 
-export function ImageView({ uri, style, contentFit, accessibilityLabel }) {
+export function ImageView({
+  uri,
+  style,
+  contentFit,
+  accessibilityLabel,
+  onError,
+}) {
   return (
     <Image
       accessible={Boolean(accessibilityLabel)}
@@ -44,6 +50,7 @@ export function ImageView({ uri, style, contentFit, accessibilityLabel }) {
       role="img"
       source={{ uri }}
       resizeMode={contentFit}
+      onError={onError}
       style={style}
     />
   );
