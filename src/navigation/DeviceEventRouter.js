@@ -1,11 +1,12 @@
 import { StackActions } from '@react-navigation/native';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { useDispatch, useSelector, useStore } from 'react-redux';
+import { useSelector, useStore } from 'react-redux';
 import { showToast } from '../components';
 import { SignInLinkSheet } from '../components/account/SignInLinkSheet';
 import { AppLinksContext } from '../hooks/useAppLinks';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { useServices } from '../hooks/useServices';
+import { selectContentItem } from '../redux/slices/librarySlice';
 import { notificationsRead } from '../redux/slices/notificationStateSlice';
 import {
   selectOrganization,
@@ -16,7 +17,7 @@ import { parseAppLink } from '../utils/appLinks';
 import { navigationRef } from './navigationRef';
 
 function useNotificationTaps(sessionStatus) {
-  const dispatch = useDispatch();
+  const store = useStore();
   const { pushService } = useServices();
 
   useEffect(() => {
@@ -28,17 +29,20 @@ function useNotificationTaps(sessionStatus) {
       if (sessionStatus !== 'ready') {
         return;
       }
-      dispatch(syncRecords());
+      // A cached target may be older than the change that is announced.
+      store.dispatch(syncRecords());
       if (targetItemId) {
-        dispatch(notificationsRead([id]));
+        store.dispatch(notificationsRead([id]));
+        const isCached = selectContentItem(store.getState(), targetItemId);
+        const routeName = isCached ? 'ContentDetail' : 'NotificationTarget';
         navigationRef.dispatch(
-          StackActions.push('NotificationTarget', { id: targetItemId }),
+          StackActions.push(routeName, { id: targetItemId }),
         );
       } else {
         navigationRef.navigate('Notifications');
       }
     });
-  }, [dispatch, pushService, sessionStatus]);
+  }, [pushService, sessionStatus, store]);
 }
 
 function useIncomingUrls(openLink) {
@@ -79,6 +83,16 @@ export function DeviceEventRouter({ children }) {
     }
   }, [inviteCode, sessionStatus, store]);
 
+  const closeLinkSheet = () => {
+    setToken(null);
+    if (
+      sessionStatus !== 'signedOut' &&
+      navigationRef.getCurrentRoute()?.name === 'LinkSent'
+    ) {
+      navigationRef.goBack();
+    }
+  };
+
   const appLinks = useMemo(
     () => ({ inviteCode, openLink, setIsPasswordResetRequested }),
     [inviteCode, openLink],
@@ -92,7 +106,7 @@ export function DeviceEventRouter({ children }) {
           key={token}
           token={token}
           isPasswordResetRequested={isPasswordResetRequested}
-          onClose={() => setToken(null)}
+          onClose={closeLinkSheet}
         />
       ) : null}
     </AppLinksContext>

@@ -1,6 +1,5 @@
-import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
+import { useAlertPermission } from '../../hooks/useAlertPermission';
 import { useServices } from '../../hooks/useServices';
 import {
   permissionPromptDismissed,
@@ -11,32 +10,13 @@ import { Card } from '../Card';
 import { FieldRow } from '../FieldRow';
 import { ThemedText } from '../ThemedText';
 
-/** Gives the reason for the notification permission and asks for it, while it is missing. */
-export function AlertPermissionCard({ isDismissible = false }) {
-  const dispatch = useDispatch();
-  const { pushService, linking } = useServices();
-  const isDismissed = useSelector(selectIsPermissionPromptDismissed);
-  const [hasPermission, setHasPermission] = useState(true);
-  const [wasRefused, setWasRefused] = useState(false);
-
-  useEffect(() => {
-    const readPermission = () =>
-      pushService.hasPermission().then(setHasPermission);
-    readPermission();
-    // The user may come back from the system's settings.
-    const subscription = AppState.addEventListener('change', readPermission);
-    return () => subscription.remove();
-  }, [pushService]);
-
-  const requestPermission = async () => {
-    const isGranted = await pushService.requestPermission();
-    setHasPermission(isGranted);
-    setWasRefused(!isGranted);
-  };
-
-  if (hasPermission || (isDismissible && isDismissed)) {
-    return null;
-  }
+/** Gives the reason for the permission and asks for it. Takes useAlertPermission()'s result. */
+export function AlertPermissionPrompt({
+  wasRefused,
+  requestPermission,
+  onDismiss,
+}) {
+  const { linking } = useServices();
   return (
     <Card title="Alerts are off">
       <ThemedText color="textMuted">
@@ -45,12 +25,12 @@ export function AlertPermissionCard({ isDismissible = false }) {
           : 'Turn them on to hear about protocol changes and messages from your admins.'}
       </ThemedText>
       <FieldRow>
-        {isDismissible && (
+        {onDismiss && (
           <Button
             isCompact
             variant="secondary"
             label="Not now"
-            onPress={() => dispatch(permissionPromptDismissed())}
+            onPress={onDismiss}
           />
         )}
         <Button
@@ -62,5 +42,21 @@ export function AlertPermissionCard({ isDismissible = false }) {
         />
       </FieldRow>
     </Card>
+  );
+}
+
+/** The prompt for Home, shown until the permission is granted or it is dismissed. */
+export function AlertPermissionCard() {
+  const dispatch = useDispatch();
+  const permission = useAlertPermission();
+  const isDismissed = useSelector(selectIsPermissionPromptDismissed);
+  if (permission.isGranted || isDismissed) {
+    return null;
+  }
+  return (
+    <AlertPermissionPrompt
+      {...permission}
+      onDismiss={() => dispatch(permissionPromptDismissed())}
+    />
   );
 }

@@ -1,3 +1,4 @@
+import { AccountScreen } from '../../screens/authorized/more/AccountScreen';
 import { CreateAccountScreen } from '../../screens/unauthorized/CreateAccountScreen';
 import { CreateOrganizationScreen } from '../../screens/unauthorized/CreateOrganizationScreen';
 import { JoinScreen } from '../../screens/unauthorized/JoinScreen';
@@ -14,4 +15,6 @@ export const signedOutRoutes = {
 export const joinRoutes = {
   Join: JoinScreen,
   CreateOrganization: CreateOrganizationScreen,
+  Account: AccountScreen,
+  LinkSent: LinkSentScreen,
 };

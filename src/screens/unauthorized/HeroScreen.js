@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useEffect, useState } from 'react';
 import {
@@ -110,6 +110,7 @@ export function HeroScreen({
 }) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
   const isKeyboardVisible = useIsKeyboardVisible();
   const isShort = useWindowDimensions().height < MIN_FULL_HERO_WINDOW_HEIGHT;
 
@@ -118,7 +119,7 @@ export function HeroScreen({
       behavior="padding"
       style={[styles.fill, { backgroundColor: colors.card }]}
     >
-      <StatusBar barStyle="dark-content" />
+      {isFocused && <StatusBar barStyle="dark-content" />}
       <Hero
         isCompact={isCompact || isShort || isKeyboardVisible}
         hasBackButton={hasBackButton}
