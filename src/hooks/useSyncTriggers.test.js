@@ -1,14 +1,13 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { act } from '@testing-library/react-native';
 import { AppState } from 'react-native';
-import { Provider } from 'react-redux';
 import { createMemoryServices } from '../../dev/services/memory/createMemoryServices';
+import { renderDeviceHook } from '../../tests/support/renderDeviceHook';
 import { MEMBERSHIP } from '../../tests/support/stubSync';
 import { libraryOpened } from '../redux/actions';
 import { selectIsOffline } from '../redux/slices/syncSlice';
 import { createAppStore } from '../redux/store';
 import { syncNow } from '../redux/syncThunks';
 import { EMPTY_LIBRARY } from '../storage/libraryCache';
-import { ServicesContext } from './useServices';
 import { useSyncTriggers } from './useSyncTriggers';
 
 jest.mock('../redux/syncThunks', () => ({
@@ -36,13 +35,7 @@ beforeEach(() => {
   store.dispatch(
     libraryOpened({ ...MEMBERSHIP, ...EMPTY_LIBRARY, deviceState: {} }),
   );
-  renderHook(useSyncTriggers, {
-    wrapper: ({ children }) => (
-      <ServicesContext value={device.services}>
-        <Provider store={store}>{children}</Provider>
-      </ServicesContext>
-    ),
-  });
+  renderDeviceHook(useSyncTriggers, store);
 });
 
 afterEach(() => jest.useRealTimers());

@@ -114,12 +114,15 @@ export const syncNow =
   };
 
 /** Receives every failed request of the signed-in user. */
-export const handleApiError = error => dispatch => {
-  if (error.code === 'offline') {
-    dispatch(syncStateChanged({ isOffline: true }));
-  } else if (error.code === 'admin_required') {
-    dispatch(syncRecords());
-  } else {
-    dispatch(handleSessionError(error.code));
-  }
-};
+export const handleApiError =
+  error =>
+  (dispatch, getState, { runtime }) => {
+    // Without an open library, no sync would clear the offline state.
+    if (error.code === 'offline' && runtime.scope) {
+      dispatch(syncStateChanged({ isOffline: true }));
+    } else if (error.code === 'admin_required') {
+      dispatch(syncRecords());
+    } else {
+      dispatch(handleSessionError(error.code));
+    }
+  };

@@ -1,6 +1,7 @@
 import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import {
   bytesToHex,
+  bytesToUtf8,
   hexToBytes,
   managedNonce,
   randomBytes,
@@ -14,10 +15,6 @@ const SECRET_PATTERN = /^([0-9a-f]{16}):([0-9a-f]{64})$/;
 /** @typedef {{id: string, bytes: Uint8Array}} DoorCodeKey */
 
 const createCipher = key => managedNonce(xchacha20poly1305)(key.bytes);
-
-// Hermes has no TextDecoder; percent-decoding is its built-in UTF-8 decoder.
-const decodeUtf8 = bytes =>
-  decodeURIComponent(bytesToHex(bytes).replace(/../g, '%$&'));
 
 /** @returns {Promise<DoorCodeKey | null>} Null when absent or malformed. */
 export async function readDoorCodeKey(secureStore) {
@@ -60,5 +57,5 @@ export function encryptDoorCodes({ doorCodes, ...hospital }, key) {
 /** Returns `[{label, code}]`. Throws on a wrong key or altered ciphertext. */
 export function decryptDoorCodes(encryptedDoorCodes, key) {
   const bytes = createCipher(key).decrypt(hexToBytes(encryptedDoorCodes));
-  return JSON.parse(decodeUtf8(bytes));
+  return JSON.parse(bytesToUtf8(bytes));
 }

@@ -78,6 +78,7 @@ export async function createHeadlessDevice({ apiUrl, tokens }) {
     dispatch: action => appProcess.store.dispatch(action),
     select: (selector, ...args) =>
       selector(appProcess.store.getState(), ...args),
+    getStore: () => appProcess.store,
     getDependencies: () => appProcess.store.dependencies,
     sync: () => device.dispatch(syncNow()),
     isKilled: () => appProcess.isKilled,
