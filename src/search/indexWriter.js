@@ -4,7 +4,7 @@ import {
   buildDocumentEntry,
   buildHospitalEntry,
 } from './recordEntries';
-import { getTerms } from './tokenize';
+import { normalizeText } from './tokenize';
 
 // Indexing returns to the event loop after this much text, about three pages.
 const BATCH_CHARACTER_COUNT = 8000;
@@ -43,9 +43,9 @@ function buildRecordDeletion(recordIds) {
 
 function buildEntryUpsert(entry, knownTerms) {
   const { recordId, sha256 = null, page = null, text } = entry;
-  const columns = [entry.title, entry.keywords, text].map(getTerms);
+  const columns = [entry.title, entry.keywords, text].map(normalizeText);
   const newTerms = [];
-  for (const term of columns.flat()) {
+  for (const term of columns.join(' ').split(' ')) {
     if (!knownTerms.has(term)) {
       knownTerms.add(term);
       newTerms.push(term);
@@ -63,7 +63,7 @@ function buildEntryUpsert(entry, knownTerms) {
       `INSERT INTO entry_text (rowid, title, keywords, body, text)
        VALUES ((SELECT max(id) FROM entries), ?, ?, ?, ?)`,
       // SQLite drivers end a string at NUL.
-      [...columns.map(terms => terms.join(' ')), text.replace(/\0/g, ' ')],
+      [...columns, text.replace(/\0/g, ' ')],
     ],
     [
       'INSERT OR IGNORE INTO vocabulary SELECT value FROM json_each(?)',

@@ -1,5 +1,17 @@
 /** Compiles a parsed query for FTS5, and for normalized text in memory. */
 
+// A word hyphenated at a line end is stored as the word and its two fragments.
+// A phrase may run through either reading of it.
+const FRAGMENT_PAIR = ' ~[^ ]+ ~[^ ]+';
+const TERM_SEPARATOR = `(?:${FRAGMENT_PAIR}| [^ ]+(?= ~))? ~?`;
+
+function toRegExpSource(pattern) {
+  return pattern
+    .split(' ')
+    .map(term => term.replace('.', '\\.').replace('*', '[^ ]*'))
+    .join(TERM_SEPARATOR);
+}
+
 function toFtsPhrase(pattern) {
   // Terms hold no quotes, so quoting makes FTS5 read `and` and `near` as text.
   return pattern
@@ -31,9 +43,12 @@ export function buildMatchExpression({ phrases, conjunctions }) {
 export function createMatcher(patterns) {
   const source = [...patterns]
     .sort((first, second) => second.length - first.length)
-    .map(pattern => pattern.replace(/\./g, '\\.').replace(/\*/g, '[^ ]*'))
+    .map(toRegExpSource)
     .join('|');
-  const expression = new RegExp(` (?:${source})(?= )`, 'g');
+  const expression = new RegExp(
+    ` ~?(?:${source})(?:${FRAGMENT_PAIR})?(?= )`,
+    'g',
+  );
 
   return (normalizedText, maxCount = Infinity) => {
     const text = ` ${normalizedText} `;

@@ -1,4 +1,4 @@
-import { tokenize } from './tokenize';
+import { joinTokens, tokenize } from './tokenize';
 
 /** @typedef {{text: string, isMatch: boolean}} Segment */
 
@@ -66,7 +66,7 @@ export function highlightMatches(text, matcher) {
   const tokens = tokenize(text);
   const segments = [];
   let offset = 0;
-  for (const match of matcher(tokens.map(token => token.term).join(' '))) {
+  for (const match of matcher(joinTokens(tokens))) {
     const start = Math.max(offset, tokens[match.firstIndex].start);
     const end = Math.max(start, tokens[match.lastIndex].end);
     segments.push(

@@ -39,17 +39,17 @@ function normalizeNumber(text) {
  * Splits text into terms with their offsets in the original text.
  *
  * A hyphen at a line end is either a broken word (`decom-pression`) or a
- * compound (`beta-blocker`), so it yields the joined term and both parts.
+ * compound (`beta-blocker`), so it yields the joined term and both fragments.
  *
  * @param {string} text
  * @param {number} [maxTokenCount] Stops early once this many tokens exist.
- * @returns {{term: string, start: number, end: number}[]}
+ * @returns {{term: string, start: number, end: number, isFragment: boolean}[]}
  */
 export function tokenize(text, maxTokenCount = Infinity) {
   const tokens = [];
-  const addToken = (term, start, end) => {
+  const addToken = (term, start, end, isFragment = false) => {
     if (term) {
-      tokens.push({ term, start, end });
+      tokens.push({ term, start, end, isFragment });
     }
   };
   TOKEN_PATTERN.lastIndex = 0;
@@ -64,8 +64,13 @@ export function tokenize(text, maxTokenCount = Infinity) {
     const end = TOKEN_PATTERN.lastIndex;
     if (continuation) {
       addToken(foldCharacters(word + continuation), start, end);
-      addToken(foldCharacters(word), start, start + word.length);
-      addToken(foldCharacters(continuation), end - continuation.length, end);
+      addToken(foldCharacters(word), start, start + word.length, true);
+      addToken(
+        foldCharacters(continuation),
+        end - continuation.length,
+        end,
+        true,
+      );
     } else {
       addToken(
         word ? foldCharacters(word) : normalizeNumber(match[0]),
@@ -82,7 +87,16 @@ export function getTerms(text) {
   return tokenize(text).map(token => token.term);
 }
 
-/** Returns the terms of `text` joined by single spaces, as the index stores them. */
+/**
+ * Joins terms by single spaces, as the index stores them. A fragment starts
+ * with `~`, which FTS5 ignores: `decompression ~decom ~pression`.
+ */
+export function joinTokens(tokens) {
+  return tokens
+    .map(({ term, isFragment }) => (isFragment ? `~${term}` : term))
+    .join(' ');
+}
+
 export function normalizeText(text) {
-  return getTerms(text).join(' ');
+  return joinTokens(tokenize(text));
 }

@@ -1,0 +1,68 @@
+import {
+  buildIndexedItem,
+  createIndexedLibrary,
+} from '../../tests/support/searchLibrary';
+
+async function getSnippet(text, query) {
+  return (await createIndexedLibrary({ pageTexts: [text] })).getSnippet(query);
+}
+
+test('keeps fractions, superscripts and ligatures as written', async () => {
+  expect(await getSnippet('3¼ inches, 10³ deﬁbrillation', 'defib')).toBe(
+    '3¼ inches, 10³ [deﬁbrillation]',
+  );
+});
+
+test('marks the synonym that matched', async () => {
+  expect(await getSnippet('Give Midazolam\nslowly.', 'versed')).toBe(
+    'Give [Midazolam] slowly.',
+  );
+});
+
+test('marks each of several scattered words', async () => {
+  expect(await getSnippet('seal the open chest', 'chest seal')).toBe(
+    '[seal] the open [chest]',
+  );
+});
+
+test('marks the right word after a hyphenated one', async () => {
+  expect(await getSnippet('decom-\npression then transport', 'transport')).toBe(
+    'decom- pression then [transport]',
+  );
+});
+
+test('never cuts through a dose, wherever it falls', async () => {
+  const dose = '0.1 - 0.2 mg / kg';
+  const paddings = Array.from({ length: 30 }, (_, count) => 'a '.repeat(count));
+  const filler = 'word '.repeat(30);
+
+  for (const padding of paddings) {
+    const snippet = await getSnippet(
+      `${filler}${dose} ${padding}ketamine ${padding}${dose} ${filler}`,
+      'ketamine',
+    );
+
+    expect(snippet.replaceAll(dose, '')).not.toMatch(/\d|mg|kg/);
+  }
+});
+
+test('drops Markdown syntax and keeps clinical symbols', async () => {
+  const markdown = '**Pulse** <60: 2*3 or 4*5, see [Shock](item:1)';
+  const library = await createIndexedLibrary({
+    content: [buildIndexedItem('Slow', { markdown })],
+  });
+
+  expect(await library.getSnippet('pulse')).toBe(
+    '[Pulse] <60: 2*3 or 4*5, see Shock',
+  );
+});
+
+test('shows the tag that matched', async () => {
+  const item = buildIndexedItem('Agitation', {
+    tags: ['Code Gray'],
+    markdown: 'Stay calm.',
+  });
+  const library = await createIndexedLibrary({ content: [item] });
+
+  expect(await library.getSnippet('gray')).toBe('Code [Gray] | Stay calm.');
+});
