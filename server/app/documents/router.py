@@ -9,6 +9,7 @@ from app.database import DatabaseSession, DatabaseSessionFactory
 from app.documents import service
 from app.documents.extraction import extract_pending_files
 from app.documents.limits import MAX_IMAGE_BYTES, MAX_PDF_BYTES
+from app.documents.manuals.router import router as manuals_router
 from app.documents.schemas import (
     DocumentDetail,
     DocumentUpdate,
@@ -21,6 +22,7 @@ from app.documents.worker_client import check_pdf_upload, reencode_image_upload
 from app.uploads import begin_change_after_upload, describe_upload, receive_upload, require_file
 
 router = APIRouter(tags=["documents"])
+router.include_router(manuals_router)
 
 BINARY_CONTENT = {"application/octet-stream": {"schema": {"type": "string", "format": "binary"}}}
 

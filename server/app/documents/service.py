@@ -172,7 +172,7 @@ def build_review_required_error(document_id: UUID) -> ApiError:
     return ApiError(
         409,
         "ranges_review_required",
-        f"Items refer to pages of document {document_id}; use /documents/{document_id}/replacement",
+        f"Document {document_id} is replaced through an upload with replacesDocumentId",
     )
 
 
