@@ -1,0 +1,10 @@
+from app.documents.limits import MEBIBYTE
+
+MAX_SPREADSHEET_BYTES = 5 * MEBIBYTE
+MAX_ROW_COUNT = 10_000
+MAX_COLUMN_COUNT = 200
+# The header is searched for among this many non-empty rows, below any title.
+HEADER_SEARCH_ROW_COUNT = 30
+MAX_UNCOMPRESSED_BYTES = 60 * MEBIBYTE
+MAX_REPORTED_ERROR_COUNT = 200
+MAX_PREVIEW_RECORD_COUNT = 500

@@ -1,0 +1,156 @@
+"""Imports and exports medications. An import writes only drafts and pending changes."""
+
+from collections import defaultdict
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from sqlalchemy import select
+from sqlalchemy.ext.asyncio import AsyncSession
+from starlette.concurrency import run_in_threadpool
+
+from app.content.models import ContentItem
+from app.content.queries import match_visible_items
+from app.content.schemas import ContentSnapshot, ContentUpdate
+from app.content.service import create_drafts, update_item
+from app.imports.cells import RowReader, build_match_key
+from app.imports.medication_plan import (
+    MEDICATION_FIELDS,
+    MedicationLine,
+    MergedMedication,
+    contains_line,
+    format_details,
+    group_lines,
+    merge_medication,
+)
+from app.imports.schemas import ImportRecord
+from app.organizations.models import Member
+from app.revisions.models import PendingChange
+from app.revisions.pending import save_pending_change
+from app.revisions.schemas import PendingChangeRequest
+
+MEDICATION_HEADER = [field.label for field in MEDICATION_FIELDS]
+
+
+@dataclass(frozen=True)
+class StoredMedication:
+    item: ContentItem
+    pending_change: PendingChange | None
+
+
+@dataclass(frozen=True)
+class PlannedMedication:
+    stored: StoredMedication | None
+    merged: MergedMedication
+
+    def describe(self) -> ImportRecord:
+        is_update = self.stored is not None and self.merged.is_changed
+        return ImportRecord(
+            action="create" if self.stored is None else "update" if is_update else "unchanged",
+            title=self.merged.snapshot.title,
+            is_pending_change=is_update and self.merged.snapshot.status == "published",
+            dose_changes=list(self.merged.dose_changes),
+        )
+
+
+async def import_medications(
+    session: AsyncSession, admin: Member, readers: Sequence[RowReader], *, is_dry_run: bool
+) -> list[ImportRecord]:
+    """Write the rows unless `is_dry_run` or any reader ends up with an error."""
+    plan = await run_in_threadpool(_plan_import, await _load_medications(session, admin), readers)
+    if not is_dry_run and not any(reader.errors for reader in readers):
+        await create_drafts(
+            session, admin, [entry.merged.snapshot for entry in plan if entry.stored is None]
+        )
+        for entry in plan:
+            if entry.stored and entry.merged.is_changed:
+                await _save_update(session, admin, entry.stored, entry.merged.snapshot)
+    return [entry.describe() for entry in plan]
+
+
+async def list_medication_rows(session: AsyncSession, admin: Member) -> list[list[object]]:
+    rows = []
+    for stored in await _load_medications(session, admin):
+        snapshot = ContentSnapshot.model_validate(stored.item)
+        doses = [
+            row.model_dump() | {"isPerMinute": "yes" if row.is_per_minute else ""}
+            for row in snapshot.dose_rows
+        ]
+        for dose in doses or [{}]:
+            values = {"title": snapshot.title, **format_details(snapshot), **dose}
+            rows.append([values.get(field.key) for field in MEDICATION_FIELDS])
+    return rows
+
+
+async def _load_medications(session: AsyncSession, admin: Member) -> list[StoredMedication]:
+    rows = await session.execute(
+        select(ContentItem, PendingChange)
+        .outerjoin(PendingChange, PendingChange.content_item_id == ContentItem.id)
+        .where(match_visible_items(admin), ContentItem.type == "medication")
+        .order_by(ContentItem.title)
+    )
+    return [StoredMedication(item, pending_change) for item, pending_change in rows]
+
+
+def _plan_import(
+    library: Sequence[StoredMedication], readers: Sequence[RowReader]
+) -> list[PlannedMedication]:
+    stored_by_key = defaultdict(list)
+    for stored in library:
+        stored_by_key[build_match_key(stored.item.title)].append(stored)
+
+    plan = []
+    for key, lines in group_lines(readers).items():
+        matches = stored_by_key[key]
+        if len(matches) > 1:
+            plan += _plan_duplicates(matches, lines)
+            continue
+        merged = _merge_stored(matches[0], lines) if matches else merge_medication(None, lines)
+        if merged:
+            plan.append(PlannedMedication(matches[0] if matches else None, merged))
+    return plan
+
+
+def _merge_stored(stored: StoredMedication, lines: list[MedicationLine]) -> MergedMedication | None:
+    merged = merge_medication(ContentSnapshot.model_validate(stored.item), lines)
+    pending_change = stored.pending_change
+    if merged is None or not merged.is_changed or pending_change is None:
+        return merged
+    # Building on the pending change keeps its edits, and makes a repeated import change nothing.
+    merged = merge_medication(ContentSnapshot.model_validate(pending_change.snapshot), lines)
+    if merged and merged.is_changed and pending_change.status != "draft":
+        lines[0].reader.add_error(
+            "title",
+            "This medication has a change that is scheduled or on hold. "
+            "Publish or discard that change first.",
+        )
+        return None
+    return merged
+
+
+def _plan_duplicates(
+    matches: list[StoredMedication], lines: list[MedicationLine]
+) -> list[PlannedMedication]:
+    """Medications that share a name can be confirmed by a sheet, but not told apart and changed."""
+    snapshots = [ContentSnapshot.model_validate(stored.item) for stored in matches]
+    for line in lines:
+        if not any(contains_line(snapshot, line) for snapshot in snapshots):
+            line.reader.add_error(
+                "title", "Your library has two medications with this name. Rename one first."
+            )
+    return [
+        PlannedMedication(stored, MergedMedication(snapshot, is_changed=False))
+        for stored, snapshot in zip(matches, snapshots, strict=True)
+    ]
+
+
+async def _save_update(
+    session: AsyncSession, admin: Member, stored: StoredMedication, snapshot: ContentSnapshot
+) -> None:
+    item, pending_change = stored.item, stored.pending_change
+    fields = dict(snapshot) | {"version": item.version}
+    if item.is_published or pending_change:
+        publication = pending_change.publication if pending_change else None
+        request = PendingChangeRequest.model_validate(fields | {"publication": publication})
+        await save_pending_change(session, admin, item.id, request)
+    else:
+        await update_item(session, admin, item.id, ContentUpdate.model_validate(fields))
