@@ -6,6 +6,7 @@ from app.content import service as content_service
 from app.content.schemas import ContentUpdate
 from app.organizations.models import Member
 from app.sync import service as sync_service
+from app.sync.schemas import SyncResponse
 from tests.builders import create_member, read_error, read_json
 from tests.content_builders import (
     build_link,
@@ -17,6 +18,7 @@ from tests.content_builders import (
     fetch_changes,
     get_doses,
     get_ids,
+    put_pending_change,
     put_pin,
     update_item,
 )
@@ -49,6 +51,18 @@ def test_an_admin_receives_drafts(admin):
     draft = create_item(admin, status="draft")
 
     assert fetch_changes(admin)["content"] == [draft]
+
+
+def test_the_response_matches_its_declared_schema(admin):
+    medication = create_medication(admin, publication={"requiresAcknowledgement": True})
+    protocol = create_item(admin, medicationLinks=[build_link(medication)])
+    put_pending_change(admin, update_item(admin, medication))
+    put_pin(admin, create_hospital(admin)["id"], targetType="hospital")
+    read_json(admin.put(f"/content/{protocol['id']}/acknowledgements/1"))
+
+    changes = fetch_changes(admin)
+
+    assert SyncResponse.model_validate(changes).model_dump(mode="json") == changes
 
 
 def test_sends_only_what_changed(admin, member):
@@ -124,15 +138,15 @@ def test_a_dose_edit_held_open_across_a_sync_arrives(app, client, admin, member)
 
 def test_an_edit_committed_during_a_sync_arrives_with_the_next(app, monkeypatch, admin, member):
     medication = create_medication(admin)
-    load_responses = sync_service.load_responses
+    serialize_items = sync_service.serialize_items
 
     async def commit_edit_then_load(*arguments):
         monkeypatch.undo()
         async with app.state.session_factory.begin() as session:
             await save_without_commit(session, admin, change_dose(medication, dosePerKg=0.1))
-        return await load_responses(*arguments)
+        return await serialize_items(*arguments)
 
-    monkeypatch.setattr(sync_service, "load_responses", commit_edit_then_load)
+    monkeypatch.setattr(sync_service, "serialize_items", commit_edit_then_load)
 
     first = fetch_changes(member)
     second = fetch_changes(member, first)

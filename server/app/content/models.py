@@ -114,6 +114,8 @@ class ContentItem(Base):
     title: Mapped[str]
     tags: Mapped[list[str]] = mapped_column(ARRAY(Text))
     body: Mapped[dict[str, Any]] = mapped_column(JSONB)
+    # The ContentSnapshot JSON of this row and its children, which spares /sync five joins.
+    snapshot: Mapped[dict[str, Any]] = mapped_column(JSONB)
     removed_medication_links: Mapped[list[dict[str, Any]]] = mapped_column(JSONB)
     version: Mapped[int]
     updated_at: Mapped[datetime]

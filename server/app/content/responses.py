@@ -1,5 +1,11 @@
-"""Serializes items with their change information, in a constant number of statements."""
+"""Serializes items with their change information, in a constant number of statements.
 
+The snapshots were validated and serialized when they were saved. They pass through as JSON
+objects, because rebuilding a model for each child row would dominate the cost of a full sync.
+`ContentResponse` describes the result.
+"""
+
+from typing import Any
 from uuid import UUID
 
 from pydantic import Field
@@ -14,7 +20,9 @@ from app.errors import build_not_found_error
 from app.organizations.models import Member
 from app.revisions.models import Acknowledgement, PendingChange, Revision
 from app.revisions.schemas import ChangeResponse, PendingChangeResponse
-from app.schemas import Timestamp
+from app.schemas import Timestamp, format_timestamp
+
+JsonObject = dict[str, Any]
 
 IS_REVISION_OF_ITEM = and_(
     Revision.org_id == ContentItem.org_id, Revision.content_item_id == ContentItem.id
@@ -28,73 +36,73 @@ class ContentResponse(ContentSnapshot):
     updated_by: UUID
     removed_medication_links: list[RemovedMedicationLink]
     change: ChangeResponse | None = Field(
-        default=None, description="How this version was published; null for a draft."
+        description="How this version was published; null for a draft."
     )
     earlier_unread_changes: list[ChangeResponse] = Field(
-        default_factory=list,
-        description="Earlier versions that the caller has yet to acknowledge, oldest first.",
+        description="Earlier versions that the caller has yet to acknowledge, oldest first."
     )
-    pending_change: PendingChangeResponse | None = Field(
-        default=None, description="Always null for members."
-    )
+    pending_change: PendingChangeResponse | None = Field(description="Always null for members.")
     last_published_dose_rows: list[DoseRowFields] | None = Field(
-        default=None, description="Set on a draft medication that has been published before."
+        description="Set on a draft medication that has been published before."
     )
 
 
 async def load_response(session: AsyncSession, member: Member, item_id: UUID) -> ContentResponse:
     condition = and_(match_visible_items(member), ContentItem.id == item_id)
-    responses = await load_responses(session, member, condition)
-    if not responses:
+    items = await serialize_items(session, member, condition)
+    if not items:
         raise build_not_found_error("content item", item_id)
-    return responses[0]
+    return ContentResponse.model_validate(items[item_id])
 
 
-async def load_responses(
+async def serialize_items(
     session: AsyncSession, member: Member, condition: ColumnElement[bool]
-) -> list[ContentResponse]:
-    """Load the items that match `condition`, which must include `match_visible_items`."""
-    items = await session.scalars(select(ContentItem).where(condition))
-    responses = {item.id: ContentResponse.model_validate(item) for item in items}
-    if not responses:
-        return []
-
-    for item_id, change in await _load_changes(session, member, condition):
-        response = responses[item_id]
-        if change.version == response.version:
-            response.change = change
-        else:
-            response.earlier_unread_changes.append(change)
-
-    if member.is_admin:
-        await _add_admin_fields(session, responses, condition)
-    return list(responses.values())
-
-
-async def _add_admin_fields(
-    session: AsyncSession, responses: dict[UUID, ContentResponse], condition: ColumnElement[bool]
-) -> None:
-    for pending in await session.scalars(select(PendingChange).join(ContentItem).where(condition)):
-        response = responses[pending.content_item_id]
-        response.pending_change = PendingChangeResponse.model_validate(pending)
-
-    published_dose_rows = await session.execute(
-        select(Revision.content_item_id, Revision.snapshot["doseRows"])
-        .join(ContentItem, IS_REVISION_OF_ITEM)
-        .where(condition, ContentItem.status == "draft", ContentItem.type == "medication")
-        .order_by(Revision.version)
+) -> dict[UUID, JsonObject]:
+    """Serialize the items that match `condition`, which must include `match_visible_items`."""
+    rows = await session.execute(
+        select(
+            ContentItem.id,
+            ContentItem.snapshot,
+            ContentItem.version,
+            ContentItem.updated_at,
+            ContentItem.updated_by,
+            ContentItem.removed_medication_links,
+        ).where(condition)
     )
-    last_rows_by_item_id: dict[UUID, list[object]] = dict(published_dose_rows.all())
-    for item_id, rows in last_rows_by_item_id.items():
-        responses[item_id].last_published_dose_rows = [
-            DoseRowFields.model_validate(row) for row in rows
-        ]
+    items = {
+        row.id: {
+            **row.snapshot,
+            "id": row.id,
+            "version": row.version,
+            "updatedAt": format_timestamp(row.updated_at),
+            "updatedBy": row.updated_by,
+            "removedMedicationLinks": row.removed_medication_links,
+            "change": None,
+            "earlierUnreadChanges": [],
+            "pendingChange": None,
+            "lastPublishedDoseRows": None,
+        }
+        for row in rows
+    }
+    if items:
+        await _add_changes(session, items, member, condition)
+    if items and member.is_admin:
+        await _add_admin_fields(session, items, condition)
+    return items
 
 
-async def _load_changes(
-    session: AsyncSession, member: Member, condition: ColumnElement[bool]
-) -> list[tuple[UUID, ChangeResponse]]:
+async def _add_changes(
+    session: AsyncSession,
+    items: dict[UUID, JsonObject],
+    member: Member,
+    condition: ColumnElement[bool],
+) -> None:
     previous = aliased(Revision)
+    previous_snapshot = select(previous.snapshot).where(
+        previous.org_id == Revision.org_id,
+        previous.content_item_id == Revision.content_item_id,
+        previous.version == Revision.previous_version,
+    )
     is_acknowledged = exists().where(
         Acknowledgement.org_id == Revision.org_id,
         Acknowledgement.content_item_id == Revision.content_item_id,
@@ -109,18 +117,9 @@ async def _load_changes(
             Revision.published_at,
             Revision.author_name,
             Revision.requires_acknowledgement,
-            previous.snapshot.label("previous"),
+            previous_snapshot.scalar_subquery().label("previous"),
         )
-        .select_from(ContentItem)
-        .join(Revision, IS_REVISION_OF_ITEM)
-        .outerjoin(
-            previous,
-            and_(
-                previous.org_id == Revision.org_id,
-                previous.content_item_id == Revision.content_item_id,
-                previous.version == Revision.previous_version,
-            ),
-        )
+        .join(ContentItem, IS_REVISION_OF_ITEM)
         .where(
             condition,
             ContentItem.status == "published",
@@ -131,4 +130,34 @@ async def _load_changes(
         )
         .order_by(Revision.version)
     )
-    return [(row.content_item_id, ChangeResponse.model_validate(row)) for row in rows]
+    for row in rows:
+        item = items[row.content_item_id]
+        change = {
+            "version": row.version,
+            "note": row.note,
+            "publishedAt": format_timestamp(row.published_at),
+            "authorName": row.author_name,
+            "requiresAcknowledgement": row.requires_acknowledgement,
+            "previous": row.previous,
+        }
+        if row.version == item["version"]:
+            item["change"] = change
+        else:
+            item["earlierUnreadChanges"].append(change)
+
+
+async def _add_admin_fields(
+    session: AsyncSession, items: dict[UUID, JsonObject], condition: ColumnElement[bool]
+) -> None:
+    for pending in await session.scalars(select(PendingChange).join(ContentItem).where(condition)):
+        response = PendingChangeResponse.model_validate(pending)
+        items[pending.content_item_id]["pendingChange"] = response.model_dump(mode="json")
+
+    rows = await session.execute(
+        select(Revision.content_item_id, Revision.snapshot["doseRows"].label("dose_rows"))
+        .join(ContentItem, IS_REVISION_OF_ITEM)
+        .where(condition, ContentItem.status == "draft", ContentItem.type == "medication")
+        .order_by(Revision.version)
+    )
+    for row in rows:
+        items[row.content_item_id]["lastPublishedDoseRows"] = row.dose_rows

@@ -120,7 +120,7 @@ def remove_links(
             medication_title=medication_titles.get(link.medication_id),
             section_id=link.section_id,
             note=link.note,
-        ).model_dump(mode="json", by_alias=True)
+        ).model_dump(mode="json")
         for link in links
     ]
 
@@ -129,15 +129,15 @@ def assign_next_version(item: ContentItem, snapshot: ContentSnapshot, edit: Edit
     item.version += 1
     item.updated_at = item.admin_updated_at = edit.changed_at
     item.updated_by = edit.author_id
-    body = snapshot.body
-    if snapshot.type == "checklist" and body.format is None:
-        body = body.model_copy(update={"format": "standard"})
+    item.snapshot = snapshot.model_dump(mode="json", include=set(ContentSnapshot.model_fields))
+    if snapshot.type == "checklist" and snapshot.body.format is None:
+        item.snapshot["body"]["format"] = "standard"
     item.type = snapshot.type
     item.mode = snapshot.mode
     item.status = snapshot.status
     item.title = snapshot.title
     item.tags = snapshot.tags
-    item.body = body.model_dump(mode="json", by_alias=True)
+    item.body = item.snapshot["body"]
     item.dose_rows = _build_rows(DoseRow, snapshot.dose_rows)
     item.medication_links = _build_rows(ProtocolMedLink, snapshot.medication_links)
     item.steps = _build_rows(ProcedureStep, snapshot.steps)

@@ -8,7 +8,7 @@ from sqlalchemy import ColumnElement, and_, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.content.models import ContentItem
-from app.content.schemas import ContentSnapshot, Publication
+from app.content.schemas import Publication
 from app.documents.visibility import get_documents_by_id
 from app.errors import ApiError
 from app.revisions.models import Revision
@@ -69,7 +69,7 @@ async def record_revision(
 ) -> None:
     files = await _list_files(session, item)
     snapshot = RevisionSnapshot(
-        **dict(ContentSnapshot.model_validate(item)),
+        **item.snapshot,
         id=item.id,
         version=item.version,
         files=files,
@@ -81,7 +81,7 @@ async def record_revision(
             content_item_id=item.id,
             version=item.version,
             previous_version=await get_last_version(session, item.org_id, item.id),
-            snapshot=snapshot.model_dump(mode="json", by_alias=True),
+            snapshot=snapshot.model_dump(mode="json"),
             file_sha256s=[file.sha256 for file in files],
             note=publication.change_note,
             requires_acknowledgement=publication.requires_acknowledgement,

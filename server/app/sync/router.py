@@ -1,7 +1,8 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query
+from fastapi import APIRouter, Query, Response
 from pydantic import BeforeValidator
+from pydantic_core import to_json
 
 from app.auth.dependencies import CurrentMember, SignInId
 from app.database import DatabaseSession
@@ -18,8 +19,10 @@ Cursor = Annotated[
 ]
 
 
-@router.get("/sync")
+@router.get("/sync", response_model=SyncResponse)
 async def get_changes(
     member: CurrentMember, sign_in_id: SignInId, session: DatabaseSession, since: Cursor = None
-) -> SyncResponse:
-    return await service.get_changes(session, member, sign_in_id, since)
+) -> Response:
+    changes = await service.get_changes(session, member, sign_in_id, since)
+    # Returning a Response skips the validation of the stored snapshots.
+    return Response(to_json(changes), media_type="application/json")

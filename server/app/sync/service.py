@@ -15,19 +15,23 @@ from sqlalchemy.orm import InstrumentedAttribute
 
 from app.auth.dependencies import load_member
 from app.content.queries import match_visible_items
-from app.content.responses import load_responses
+from app.content.responses import JsonObject, serialize_items
 from app.database import release_connection
 from app.documents.visibility import get_document_changes
 from app.hospitals.models import Hospital
+from app.hospitals.schemas import HospitalResponse
 from app.hospitals.service import select_hospitals
 from app.notifications.models import Notification
+from app.notifications.schemas import NotificationResponse
 from app.notifications.service import select_visible_notifications
 from app.organizations.models import Change, Member, Tombstone
 from app.organizations.schemas import build_membership_response
 from app.pins.models import Pin
+from app.pins.schemas import PinResponse
 from app.pins.service import match_own_pins
 from app.revisions.models import Acknowledgement
-from app.sync.schemas import SyncResponse
+from app.revisions.schemas import AcknowledgementResponse
+from app.schemas import format_timestamp
 from app.sync.snapshot import begin_snapshot
 
 Record = TypeVar("Record")
@@ -38,7 +42,8 @@ LAST_SYNC_RESOLUTION = timedelta(minutes=1)
 
 async def get_changes(
     session: AsyncSession, member: Member, sign_in_id: UUID, since: datetime | None
-) -> SyncResponse:
+) -> JsonObject:
+    """Return the fields of a SyncResponse, keyed by their JSON names."""
     now = datetime.now(UTC)
     # Authentication read the member and the organization in one statement, hence one snapshot.
     if since == member.organization.changed_at:
@@ -62,24 +67,24 @@ async def _is_valid_cursor(session: AsyncSession, member: Member, since: datetim
     return await session.get(Change, (member.org_id, since)) is not None
 
 
-def _build_empty_response(member: Member) -> SyncResponse:
-    return SyncResponse(
+def _build_empty_response(member: Member) -> JsonObject:
+    return {
         **dict(build_membership_response(member)),
-        synced_at=member.organization.changed_at,
-        is_full_sync=False,
-        content=[],
-        documents=[],
-        hospitals=[],
-        pins=[],
-        notifications=[],
-        acknowledgements=[],
-        deleted_ids=[],
-    )
+        "syncedAt": format_timestamp(member.organization.changed_at),
+        "isFullSync": False,
+        "content": [],
+        "documents": [],
+        "hospitals": [],
+        "pins": [],
+        "notifications": [],
+        "acknowledgements": [],
+        "deletedIds": [],
+    }
 
 
 async def _read_changes(
     session: AsyncSession, member: Member, since: datetime | None
-) -> SyncResponse:
+) -> JsonObject:
     async def load_changed(
         query: Select[Record], timestamp_column: InstrumentedAttribute[datetime]
     ) -> list[Record]:
@@ -87,7 +92,7 @@ async def _read_changes(
             query = query.where(timestamp_column > since)
         return list(await session.scalars(query.order_by(timestamp_column)))
 
-    content = await load_responses(session, member, match_visible_items(member, since))
+    content = await serialize_items(session, member, match_visible_items(member, since))
     documents, hidden_document_ids = await get_document_changes(session, member, since)
     hospitals = await load_changed(select_hospitals(member), Hospital.updated_at)
     pins = await load_changed(select(Pin).where(match_own_pins(member)), Pin.updated_at)
@@ -102,21 +107,22 @@ async def _read_changes(
         deleted_ids.update(await session.scalars(_select_tombstone_ids(member, since)))
         deleted_ids.update(hidden_document_ids, (pin.id for pin in pins if pin.is_deleted))
         # A record that was republished or restored still has its earlier tombstone.
-        for records in (content, documents, hospitals):
-            deleted_ids.difference_update(record.id for record in records)
+        deleted_ids.difference_update(
+            content, (row.id for row in documents), (row.id for row in hospitals)
+        )
 
-    return SyncResponse(
-        **dict(build_membership_response(member)),
-        synced_at=member.organization.changed_at,
-        is_full_sync=since is None,
-        content=content,
-        documents=documents,
-        hospitals=hospitals,
-        pins=[pin for pin in pins if not pin.is_deleted],
-        notifications=notifications,
-        acknowledgements=acknowledgements,
-        deleted_ids=sorted(deleted_ids),
-    )
+    return _build_empty_response(member) | {
+        "isFullSync": since is None,
+        "content": list(content.values()),
+        "documents": documents,
+        "hospitals": [HospitalResponse.model_validate(row) for row in hospitals],
+        "pins": [PinResponse.model_validate(row) for row in pins if not row.is_deleted],
+        "notifications": [NotificationResponse.model_validate(row) for row in notifications],
+        "acknowledgements": [
+            AcknowledgementResponse.model_validate(row) for row in acknowledgements
+        ],
+        "deletedIds": sorted(deleted_ids),
+    }
 
 
 def _select_tombstone_ids(member: Member, since: datetime) -> Select[UUID]:
