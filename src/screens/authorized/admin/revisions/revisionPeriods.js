@@ -1,0 +1,18 @@
+import { endOfDay, isAfter, startOfDay } from 'date-fns';
+import { formatDateAndTime } from '../../../../utils/dates';
+
+/** The revisions that were live at any time on the local day of `date`. */
+export function listRevisionsInForce(revisions, date) {
+  return revisions.filter(
+    ({ publishedAt, endedAt }) =>
+      !isAfter(publishedAt, endOfDay(date)) &&
+      (!endedAt || isAfter(endedAt, startOfDay(date))),
+  );
+}
+
+export function formatPeriod({ publishedAt, endedAt }) {
+  const startText = formatDateAndTime(publishedAt);
+  return endedAt
+    ? `${startText} to ${formatDateAndTime(endedAt)}`
+    : `Since ${startText}`;
+}
