@@ -32,7 +32,7 @@ export function isCorruptionError(error) {
 /** Creates the tables, replacing a database of another format version. */
 export async function ensureSchema(database) {
   const [{ user_version: version }] = await database.execute(
-    'PRAGMA user_version',
+    'SELECT user_version FROM pragma_user_version',
     [],
   );
   if (version === FORMAT_VERSION) {

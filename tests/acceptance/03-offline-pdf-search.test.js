@@ -9,6 +9,7 @@ import {
   uploadPdf,
   waitUntil,
 } from '../support';
+import { pressButton } from '../support/interactions';
 
 const PAGE_TEXTS = [
   'Introduction',
@@ -56,9 +57,6 @@ async function searchFor(device, query) {
   await device.navigate('Search');
   fireEvent.changeText(screen.getByLabelText('Search'), query);
 }
-
-const pressButton = async name =>
-  fireEvent.press(await screen.findByRole('button', { name }));
 
 test('finds a word of a cached PDF in airplane mode and opens the viewer at its page', async () => {
   const device = await launchOffline(await publishManual());

@@ -60,7 +60,7 @@ test('PDF viewer', async ({ page, app }) => {
 });
 
 test('PDF that has not downloaded', async ({ page, app }) => {
-  await page.route('**/documents/*/file', route => route.abort());
+  await page.route(/\/documents\/.+\/file/, route => route.abort());
   await app.open('member');
   const { id: documentId } = await app.findRecord('Protocol manual');
 

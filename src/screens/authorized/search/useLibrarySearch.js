@@ -33,6 +33,7 @@ export function useLibrarySearch(query, mode, limits) {
   const lastSyncedAt = useSelector(
     state => selectSyncStatus(state).lastSyncedAt,
   );
+  const cacheCursor = useSelector(state => state.sync.checkpoint.cursor);
   const [attempt, setAttempt] = useState(0);
   const [result, setResult] = useState({ response: null, hasFailed: false });
   const [isIndexComplete, setIsIndexComplete] = useState(true);
@@ -49,8 +50,13 @@ export function useLibrarySearch(query, mode, limits) {
   }, [searchIndex, catalog, query, mode, limits, lastSyncedAt, attempt]);
 
   useEffect(() => {
-    searchIndex.getCursor().then(cursor => setIsIndexComplete(cursor !== null));
-  }, [searchIndex, lastSyncedAt, result.hasFailed]);
+    // Cursors are ISO timestamps. The index lags when a sync could not write to it.
+    searchIndex
+      .getCursor()
+      .then(cursor =>
+        setIsIndexComplete(cursor !== null && cursor >= (cacheCursor ?? '')),
+      );
+  }, [searchIndex, cacheCursor, lastSyncedAt, result.hasFailed]);
 
   return { ...result, isIndexComplete, retry: () => setAttempt(attempt + 1) };
 }
