@@ -31,12 +31,10 @@ export function MainTabs() {
         <Tabs.Screen
           key={name}
           name={name}
-          component={TAB_ROUTES[name] ?? Empty}
+          component={TAB_ROUTES[name]}
           options={{ icon }}
         />
       ))}
     </Tabs.Navigator>
   );
 }
-
-const Empty = () => null;

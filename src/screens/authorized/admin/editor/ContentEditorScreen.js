@@ -7,7 +7,7 @@ import { ContentEditor } from './ContentEditor';
 import { createEmptyItem } from './contentForm';
 import { useEditedRecord } from './useEditedRecord';
 
-/** Route params: `{id}` to edit an item, or `{type, mode}` to create one. */
+/** Route params: `{id, editsPendingChange?}` to edit an item, or `{type, mode}` to create one. */
 export function ContentEditorScreen({ route: { params } }) {
   const cachedItem = useSelector(state => selectContentItem(state, params.id));
   const {
@@ -18,7 +18,9 @@ export function ContentEditorScreen({ route: { params } }) {
     () => (params.id ? cachedItem : createEmptyItem(params)),
     fetchContentItem,
   );
-  const [prefersPendingChange, setPrefersPendingChange] = useState(null);
+  const [prefersPendingChange, setPrefersPendingChange] = useState(
+    params.editsPendingChange,
+  );
   if (!item) {
     return <RemovedItemScreen />;
   }

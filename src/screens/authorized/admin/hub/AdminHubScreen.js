@@ -53,7 +53,7 @@ export function AdminHubScreen({ navigation }) {
         <ListRow
           icon={FilePlus}
           title="New item"
-          subtitle="Protocol, medication, checklist and more"
+          subtitle="Protocol, medication and more"
           onPress={() => setIsChoosingType(true)}
         />
         <ListRow

@@ -15,7 +15,7 @@ export const formatDoseTitle = doseRow =>
   );
 
 /** "0.2 mg/kg · max 10 mg · 5 mg/mL" */
-export const formatDoseSummary = doseRow =>
-  [formatDoseRule(doseRow), formatConcentration(doseRow)]
+export const formatDoseSummary = (doseRow, separator = ' · ') =>
+  [...formatDoseRule(doseRow).split(' · '), formatConcentration(doseRow)]
     .filter(Boolean)
-    .join(' · ');
+    .join(separator);

@@ -13,23 +13,16 @@ function DoseVersion({ label, tone, doseRow, otherRow }) {
   const hasOwnTitle =
     otherRow && formatDoseTitle(otherRow) !== formatDoseTitle(doseRow);
   return (
-    <View style={styles.version}>
-      <View style={[styles.rule, { backgroundColor: colors[`${tone}Tint`] }]}>
-        <ThemedText variant="secondaryBold" color={tone}>
-          {label}
-        </ThemedText>
-        {hasOwnTitle && (
-          <ThemedText variant="secondary">
-            {formatDoseTitle(doseRow)}
-          </ThemedText>
-        )}
-        <ThemedText variant="bodyBold" color="doseText">
-          {formatDoseSummary(doseRow)}
-        </ThemedText>
-      </View>
-      {label !== 'Removed' && (
-        <WorkedDoses doseRow={doseRow} isCompact={Boolean(otherRow)} />
+    <View style={[styles.rule, { backgroundColor: colors[`${tone}Tint`] }]}>
+      <ThemedText variant="secondaryBold" color={tone}>
+        {label}
+      </ThemedText>
+      {hasOwnTitle && (
+        <ThemedText variant="secondary">{formatDoseTitle(doseRow)}</ThemedText>
       )}
+      <ThemedText variant="bodyBold" color="doseText">
+        {formatDoseSummary(doseRow, otherRow ? '\n' : undefined)}
+      </ThemedText>
     </View>
   );
 }
@@ -75,6 +68,12 @@ export function DoseComparison({
           />
         )}
       </FieldRow>
+      {next && (
+        <FieldRow>
+          {previous && <WorkedDoses doseRow={previous} isCompact />}
+          <WorkedDoses doseRow={next} isCompact={Boolean(previous)} />
+        </FieldRow>
+      )}
       {protocols.length > 0 && (
         <ThemedText variant="secondary" color="textMuted">
           {next ? 'Used in' : 'Its chip is removed from'}{' '}
@@ -100,7 +99,6 @@ export function DoseComparison({
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm, paddingBottom: spacing.lg },
-  version: { flexGrow: 1, gap: spacing.xs },
   rule: { flexGrow: 1, padding: spacing.md, borderRadius: radius.control },
   warning: { paddingHorizontal: spacing.md, borderRadius: radius.control },
 });
