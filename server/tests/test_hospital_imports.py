@@ -22,7 +22,7 @@ def test_reads_x_as_longitude_and_y_as_latitude(admin: Account) -> None:
 
 
 def test_joins_the_parts_of_an_address(admin: Account) -> None:
-    content = 'Hospital Name,Address,City,State,ZIP Code\nMercy,"""1 Elm St""",Avon,CT,6001'
+    content = 'Hospital Name,Address,City,State,ZIP Code\nMercy,"""1 Elm St""",Avon,CT,6001.0'
 
     assert import_sheet(admin, content)[0]["addressText"] == "1 Elm St, Avon, CT 06001"
 

@@ -14,9 +14,11 @@ Value = TypeVar("Value")
 MAX_QUOTED_LENGTH = 40
 SPREADSHEET_ERROR = re.compile(r"#(?:N/A|NAME\?|[A-Z/0]+!)")
 NO_VALUE = re.compile(r"[-–—]+|n/?a|none|null", re.I)
-PLAIN_NUMBER = re.compile(r"[+-]?(?:\d+(?:[.,]\d*)?|[.,]\d+)")
+# Spreadsheet programs save very small numbers with an exponent, such as 1E-05.
+PLAIN_NUMBER = re.compile(r"[+-]?(?:[0-9]+(?:[.,][0-9]*)?|[.,][0-9]+)(?:[eE][+-][0-9]{2})?")
 # One separator before three digits may be a decimal mark or a thousands separator.
 AMBIGUOUS_NUMBER = re.compile(r"[+-]?[1-9]\d{0,2}([.,])\d{3}")
+STRAIGHT_PUNCTUATION = str.maketrans("’“”–—", '\'""--')
 LIST_SEPARATOR = re.compile(r"[;\n]")
 BOOLEANS = {
     **dict.fromkeys(("yes", "y", "true", "1", "x"), True),
@@ -39,12 +41,17 @@ def parse_decimal(cell: Cell) -> float:
     return float(text.replace(",", "."))
 
 
+def get_identifier_text(cell: Cell) -> str:
+    """Return a level, ZIP code or phone number, which some programs save as a decimal."""
+    return re.sub(r"^(\d+)[.,]0$", r"\1", get_cell_text(cell))
+
+
 def parse_boolean(cell: Cell) -> bool:
     return parse_choice(cell, BOOLEANS, "Enter yes or no.")
 
 
 def parse_choice(cell: Cell, choices: Mapping[str, Value], advice: str) -> Value:
-    name = normalize_name(get_cell_text(cell))
+    name = normalize_name(get_identifier_text(cell))
     if name not in choices:
         raise ValueError(f"{quote(cell)} isn’t recognized. {advice}")
     return choices[name]
@@ -64,7 +71,7 @@ def is_same_text(cell_text: str, stored_text: str | None) -> bool:
 
 
 def build_match_key(text: str | None) -> str:
-    return "".join(clean_text(text or "").casefold().split())
+    return "".join(clean_text(text or "").casefold().translate(STRAIGHT_PUNCTUATION).split())
 
 
 @dataclass
@@ -111,8 +118,8 @@ class RowReader:
 
     def parse_amount(self, cell: Cell) -> float:
         match = AMBIGUOUS_NUMBER.fullmatch(cell) if isinstance(cell, str) else None
-        # Programs separate cells with semicolons in the regions where 1.500 means 1500.
-        if match and (match[1] == "," or self.table.delimiter == ";"):
+        # Only a comma between cells shows that the file is not from a region where 1.500 is 1500.
+        if match and (match[1] == "," or self.table.delimiter != ","):
             whole, fraction = match[0].split(match[1])
             decimal = f"{whole}.{fraction.rstrip('0') if fraction[-1] == '0' else fraction + '0'}"
             raise ValueError(

@@ -4,7 +4,15 @@ import re
 from collections.abc import Sequence
 
 from app.hospitals.schemas import Phone
-from app.imports.cells import RowReader, join_list, parse_boolean, parse_choice, quote, split_list
+from app.imports.cells import (
+    RowReader,
+    get_identifier_text,
+    join_list,
+    parse_boolean,
+    parse_choice,
+    quote,
+    split_list,
+)
 from app.imports.columns import Field, normalize_name
 from app.imports.table import Cell, get_cell_text
 
@@ -68,7 +76,7 @@ US_POSTAL_CODE_LENGTH = 5
 
 def read_address(reader: RowReader) -> str:
     street, city, state, postal_code = (
-        " ".join(reader.get_text(key).split()) if reader.has_value(key) else ""
+        " ".join(get_identifier_text(reader.get_cell(key)).split()) if reader.has_value(key) else ""
         for key in ("addressText", "city", "state", "postalCode")
     )
     # Spreadsheets drop the leading zeros of a ZIP code.
@@ -86,7 +94,7 @@ def format_phones(phones: Sequence[Phone]) -> str:
 
 def parse_phones(cell: Cell, default_label: str) -> list[dict[str, str]]:
     phones = []
-    for entry in split_list(get_cell_text(cell)):
+    for entry in split_list(get_identifier_text(cell)):
         label, _, number = entry.rpartition(":")
         if ROUNDED_NUMBER.fullmatch(number.strip()):
             raise ValueError(f"{quote(entry)} has lost digits. Format the column as text.")

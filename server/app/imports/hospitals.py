@@ -32,6 +32,7 @@ from app.organizations.changes import begin_change
 from app.organizations.models import Member
 
 HOSPITAL_HEADER = [field.label for field in EXPORTED_FIELDS]
+MAX_DEGREES = {"lat": 90, "lng": 180}
 # About a centimeter. A spreadsheet program that saves an export again keeps fewer digits.
 COORDINATE_TOLERANCE = 1e-7
 
@@ -120,13 +121,17 @@ def _merge_row(reader: RowReader, current: HospitalFields | None) -> HospitalFie
     values["capabilities"] = read_capabilities(reader, current.capabilities if current else [])
     if reader.get_text("notes") and not is_same_text(reader.get_text("notes"), values.get("notes")):
         values["notes"] = reader.get_text("notes")
-    for key in ("lat", "lng"):
+    for key, limit in MAX_DEGREES.items():
         coordinate, stored = reader.read(key, parse_decimal), values.get(key)
-        if coordinate is not None and (
+        if coordinate is not None and abs(coordinate) > limit:
+            reader.add_error(key, f"Enter decimal degrees from -{limit} to {limit}.")
+        elif coordinate is not None and (
             stored is None or abs(coordinate - stored) > COORDINATE_TOLERANCE
         ):
             values[key] = coordinate
 
+    if reader.errors:
+        return None
     try:
         fields = HospitalFields.model_validate(values)
         errors = find_hospital_errors(fields)

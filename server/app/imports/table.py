@@ -22,7 +22,8 @@ XLSX_SIGNATURE = b"PK\x03\x04"
 # XLS or a password-protected workbook, and PDF.
 UNSUPPORTED_SIGNATURES = (b"\xd0\xcf\x11\xe0", b"%PDF-")
 DELIMITERS = ",;\t|"
-INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0b-\x1f\u200b-\u200f\u2060\ufeff]")
+INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0b-\x1f\u200b\u200e\u200f\u2060\ufeff]")
+TOTAL_LABEL = re.compile(r"(?:grand )?totals?:?", re.I)
 WRAPPING_QUOTES = re.compile(r'"([^"]*)"')
 
 # A number that the workbook stores as a number is never ambiguous, so it is not turned into text.
@@ -131,7 +132,9 @@ def _clean_rows(records: Iterator[tuple[int, Sequence[Cell]]]) -> Iterator[Row]:
         cleaned = [
             clean_text(cell) if isinstance(cell, str) else cell for cell in cells[:MAX_COLUMN_COUNT]
         ]
-        if any(cell != "" for cell in cleaned):
+        texts = [get_cell_text(cell) for cell in cleaned if cell != ""]
+        is_ruler = not any(character.isalnum() for text in texts for character in text)
+        if not is_ruler and not TOTAL_LABEL.fullmatch(texts[0]):
             yield Row(row_number, cleaned)
 
 
