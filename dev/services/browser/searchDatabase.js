@@ -33,7 +33,7 @@ export function createBrowserSearchDatabase(sqlite, storage) {
   async function loadDatabase() {
     const [bytes] = await storage.getMany([SNAPSHOT_KEY]);
     const database = new sqlite.oo1.DB();
-    if (bytes?.length > 0) {
+    if (bytes) {
       deserializeDatabase(sqlite, database, bytes);
     }
     return database;
@@ -45,6 +45,10 @@ export function createBrowserSearchDatabase(sqlite, storage) {
   }
 
   function saveDatabase(database) {
+    // The export throws for a database that has no page yet.
+    if (database.selectValue('PRAGMA page_count') === 0) {
+      return storage.clear();
+    }
     const bytes = sqlite.capi.sqlite3_js_db_export(database.pointer);
     return storage.setMany([[SNAPSHOT_KEY, bytes]]);
   }
