@@ -8,6 +8,9 @@ const MAX_SUGGESTION_COUNT = 3;
 const MAX_UNKNOWN_WORD_COUNT = 3;
 // A candidate this much further than the best one is not worth offering.
 const MAX_COST_SPREAD = 0.75;
+const MAX_RARE_MATCH_COUNT = 2;
+const MIN_RARE_WORD_LENGTH = 7;
+const COMMON_SPELLING_FACTOR = 3;
 const NO_CORRECTION = { correctedQuery: null, suggestions: [] };
 
 async function filterAsync(values, predicate) {
@@ -59,12 +62,13 @@ async function findSpellings(database, name, { catalog, countMatches }) {
   );
 }
 
+const isKnownTerm = name => isDrugName(name) || getEquivalents(name).length > 0;
+
 /** A drug is never replaced and never a replacement; nor is a known term replaced. */
 function isSafeCorrection(name, [spelling], catalog) {
   return (
     spelling.cost <= MAX_CORRECTION_COST &&
-    getEquivalents(name).length === 0 &&
-    !isDrugName(name) &&
+    !isKnownTerm(name) &&
     !isDrugName(spelling.word) &&
     !catalog.medicationTerms.has(spelling.word)
   );
@@ -78,6 +82,37 @@ function getShorterQueries(query, words) {
           replaceWords(query, [word], ['']).replace(/\s+/g, ' ').trim(),
         )
         .reverse();
+}
+
+/**
+ * Returns far more common spellings of a one-word query with few matches,
+ * because a manual can contain the same typo as the query.
+ */
+export async function suggestCommonSpellings(
+  database,
+  query,
+  matchCount,
+  context,
+) {
+  const [{ name }, ...otherWords] = splitWords(query);
+  if (
+    matchCount > MAX_RARE_MATCH_COUNT ||
+    otherWords.length > 0 ||
+    name.length < MIN_RARE_WORD_LENGTH ||
+    !isCorrectable(name) ||
+    isKnownTerm(name)
+  ) {
+    return [];
+  }
+  return (await findSpellings(database, name, context))
+    .filter(
+      spelling =>
+        spelling.cost <= MAX_CORRECTION_COST &&
+        spelling.matchCount >= matchCount * COMMON_SPELLING_FACTOR &&
+        !spelling.word.startsWith(name),
+    )
+    .slice(0, 1)
+    .map(spelling => spelling.word);
 }
 
 /**

@@ -69,6 +69,17 @@ test('leaves a word that has a match as typed', async () => {
   ).toBeNull();
 });
 
+test('suggests the usual spelling when the library shares the typo', async () => {
+  const { search } = await createIndexedLibrary({
+    pageTexts: ['diarhea', ...Array(3).fill('diarrhea')],
+  });
+
+  expect(await search('diarhea')).toMatchObject({
+    groups: [{ count: 1 }],
+    suggestions: ['diarrhea'],
+  });
+});
+
 test('suggests fewer words when no page has them all', async () => {
   expect(
     await searchText('pelvic binder', 'pelvic binder placement'),

@@ -4,7 +4,7 @@ const MAX_HEADING_LENGTH = 80;
 const MIN_BOILERPLATE_PAGE_COUNT = 5;
 const BOILERPLATE_PAGE_SHARE = 0.08;
 const MIN_LISTING_LINE_COUNT = 8;
-const LISTING_LINE_SHARE = 0.6;
+const LISTING_LINE_SHARE = 0.55;
 
 const PAGE_NUMBER_OR_DATE_PATTERN =
   /\bpage:?\s*\d+(\s*of\s*\d+)?|\b\d{1,2}\/\d{1,2}(\/\d{2,4})?/gi;
@@ -13,6 +13,10 @@ const DOT_LEADER_PATTERN = /(\. ?|…){5,}\s*\S{1,12}$/;
 // A title beside a page number or a protocol code: "Seizure 700-N2".
 const LISTING_LINE_PATTERN =
   /^[^\d]{4,}\s[A-Z]{0,4}-?\d[\dA-Z.-]{0,9}$|^[A-Z]{0,4}-?\d{2}[\dA-Z-]{0,8}\s[^\d]{4,}$|^[A-Z]{1,4}-?\d[\dA-Z-]{0,8}\s[^\d]{4,}$/;
+
+// An abbreviation beside its meaning: "BVM- Bag valve mask".
+const GLOSSARY_LINE_PATTERN =
+  /^[a-z]?[A-Z]\S?[A-Z]\S{0,4}\s[-–]?\s?[A-Z]?[a-z]/;
 
 function splitLines(text) {
   return text
@@ -48,8 +52,8 @@ function isListingPage(lines) {
   const shortLines = lines.filter(
     line => line.length <= MAX_HEADING_LENGTH * 2,
   );
-  const listingLineCount = shortLines.filter(line =>
-    LISTING_LINE_PATTERN.test(line),
+  const listingLineCount = shortLines.filter(
+    line => LISTING_LINE_PATTERN.test(line) || GLOSSARY_LINE_PATTERN.test(line),
   ).length;
   const leaderLineCount = lines.filter(line =>
     DOT_LEADER_PATTERN.test(line.slice(-30)),
@@ -58,7 +62,7 @@ function isListingPage(lines) {
     lines
       .slice(0, HEADER_LINE_COUNT)
       .some(line => CONTENTS_HEADING_PATTERN.test(line)) ||
-    leaderLineCount >= lines.length / 3 ||
+    leaderLineCount > lines.length / 3 ||
     (listingLineCount >= MIN_LISTING_LINE_COUNT &&
       listingLineCount >= lines.length * LISTING_LINE_SHARE)
   );

@@ -1,4 +1,9 @@
-import { completePhrase, getEquivalents, isAbbreviation } from './dictionary';
+import {
+  completePhrase,
+  getEquivalents,
+  isAbbreviation,
+  isDrugName,
+} from './dictionary';
 import { tokenize } from './tokenize';
 
 /**
@@ -64,6 +69,17 @@ function getSingular(name) {
     .replace(/([^s])s$/, '$1');
 }
 
+/** `suctioning` also finds `suction`, and `ventilate` finds `ventilation`. */
+function getStemPatterns(name) {
+  const stem = name.replace(
+    /(iz)ation$|(at|ct)ion$|(at|iz)e$|ing$|ed$/,
+    '$1$2$3',
+  );
+  return stem !== name && /^[a-z]{5,}$/.test(stem) && !isDrugName(name)
+    ? [`${stem}*`]
+    : [];
+}
+
 function getTypedPatterns(name, isLastWord, isAbbreviationPrefix) {
   const lastTerm = name.slice(name.lastIndexOf(' ') + 1);
   // A number is never a prefix: D5 must not find D50, nor 5 mg find 50 mg.
@@ -76,6 +92,7 @@ function getTypedPatterns(name, isLastWord, isAbbreviationPrefix) {
   return [
     isPrefix ? `${name}*` : name,
     ...(singular === name ? [] : [singular]),
+    ...getStemPatterns(singular),
     ...(/[^aeiou]y$/.test(name) ? [name.replace(/y$/, 'ies')] : []),
     ...(/^[a-z]+ [a-z]+$/.test(name) ? [name.replace(' ', '')] : []),
   ];

@@ -1,5 +1,6 @@
 import { CAPABILITY_LABELS } from '../utils/hospitalCapabilities';
 import { parseMarkdown } from '../utils/markdown';
+import { BLOCK_SEPARATOR } from './snippets';
 
 /**
  * @typedef {object} Entry
@@ -9,7 +10,7 @@ import { parseMarkdown } from '../utils/markdown';
  * @property {string} text The source of snippets.
  * @property {string} [sha256] The file that a page belongs to.
  * @property {number} [page]
- * @property {boolean} [isListing] True for a table of contents or an index.
+ * @property {boolean} [isListing] True for a table of contents, an index or a glossary.
  */
 
 const INLINE_CONTAINER_TYPES = ['strong', 'em', 'link'];
@@ -66,7 +67,7 @@ export function buildContentEntry(item) {
       joinText([...doseIndications], ', '),
       contraindications && `Contraindications: ${contraindications}`,
       body.category,
-    ]),
+    ]).replace(/\n+/g, BLOCK_SEPARATOR),
   };
 }
 

@@ -4,6 +4,7 @@ import {
   TIER_SCORES,
 } from './indexReader';
 import { buildSnippet, highlightMatches } from './snippets';
+import { normalizeText } from './tokenize';
 
 /**
  * @typedef {import('./snippets').Segment} Segment
@@ -80,7 +81,7 @@ function buildStoredSnippet({ terms, text }, matchers) {
   return buildSnippet(text, match, matchers.matchWords);
 }
 
-/** Returns the code and tags that match, which the snippet may not explain. */
+/** Returns the first code or tag that matches, since the body may not explain the result. */
 function buildKeywordSegments(record, matchers) {
   return [record.body?.referenceCode, ...(record.tags ?? [])]
     .filter(Boolean)
@@ -91,7 +92,10 @@ function buildKeywordSegments(record, matchers) {
 function buildResult(entry, storedText, { catalog, matchers }) {
   const record = catalog.records.get(entry.recordId).source;
   const title = record.title || record.name || record.fileName;
-  const keywords = buildKeywordSegments(record, matchers) ?? [];
+  const isTitleTyped =
+    matchers.matchLiterals(normalizeText(title), 1).length > 0;
+  const keywords =
+    (!isTitleTyped && buildKeywordSegments(record, matchers)) || [];
   const body = storedText
     ? buildStoredSnippet(storedText, matchers)
     : highlightMatches(entry.text ?? '', matchers.matchWords);

@@ -1,4 +1,4 @@
-import { correctQuery } from './correctQuery';
+import { correctQuery, suggestCommonSpellings } from './correctQuery';
 import { selectMatchCounts } from './indexReader';
 import { createQueryMatchers } from './matching';
 import { parseQuery } from './parseQuery';
@@ -90,17 +90,28 @@ export async function searchLibrary(
   const isInMode = record =>
     !mode || !record.modes || record.modes.includes(mode);
 
+  const context = {
+    catalog,
+    countMatches: async text =>
+      sumCounts((await findQueryMatches(text)).matches),
+  };
+
   let found = await findQueryMatches(query);
-  let correction = { correctedQuery: null, suggestions: [] };
-  if (found.matches.length === 0) {
-    correction = await correctQuery(database, query, {
-      catalog,
-      countMatches: async text =>
-        sumCounts((await findQueryMatches(text)).matches),
-    });
-    if (correction.correctedQuery) {
-      found = await findQueryMatches(correction.correctedQuery);
-    }
+  const matchCount = sumCounts(found.matches);
+  const correction =
+    matchCount === 0
+      ? await correctQuery(database, query, context)
+      : {
+          correctedQuery: null,
+          suggestions: await suggestCommonSpellings(
+            database,
+            query,
+            matchCount,
+            context,
+          ),
+        };
+  if (correction.correctedQuery) {
+    found = await findQueryMatches(correction.correctedQuery);
   }
   return {
     query,

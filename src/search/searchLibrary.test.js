@@ -27,6 +27,8 @@ describe('PDF text', () => {
     ['Ringer’s lactate', 'ringers lactate'],
     ['Guillain-Barré', 'barre'],
     ['a burn', 'burns'],
+    ['suction the airway', 'suctioning'],
+    ['assist ventilation', 'ventilate'],
     ['head injuries', 'injury'],
     ['give .5 mg', '0.5 mg'],
     ['sodium bicarbonate', 'sod bicarb'],
@@ -153,6 +155,15 @@ describe('ranking', () => {
     ];
 
     expect(await listMatchingPages(pageTexts, 'sepsis')).toEqual([3, 2, 1]);
+  });
+
+  test('ranks a glossary last', async () => {
+    const pageTexts = [
+      'CPAP Continuous positive airway pressure\n'.repeat(8),
+      'apply CPAP.',
+    ];
+
+    expect(await listMatchingPages(pageTexts, 'cpap')).toEqual([2, 1]);
   });
 
   test('puts the group with a title match first', async () => {

@@ -2,13 +2,20 @@ import { joinTokens, tokenize } from './tokenize';
 
 /** @typedef {{text: string, isMatch: boolean}} Segment */
 
-const LEADING_CHARACTER_COUNT = 24;
-const TRAILING_CHARACTER_COUNT = 48;
+/** A snippet never crosses this, so that unrelated fields do not read as one sentence. */
+export const BLOCK_SEPARATOR = '\u2029';
+
+const LEADING_CHARACTER_COUNT = 18;
+const TRAILING_CHARACTER_COUNT = 36;
 const MAX_EXTENSION_WORD_COUNT = 6;
 const CONTEXT_CHARACTER_COUNT = 400;
 // A cut next to one of these would change a dose: "0.1 mg" from "0.1 mg / kg".
 const QUANTITY_PART_PATTERN =
   /[\d¼-¾]|^(to|per|or|not|no|[<>≤≥=/×x–-]|\/?(mg|mcg|g|ml|meq|kg|min|units?)(\/.*)?)$/i;
+
+// The last line, when it begins a sentence or a heading instead of continuing one.
+const SENTENCE_LINE_PATTERN =
+  /(?:[.)]|\d) *\n\s*((?=•|[A-Z][A-Za-z]{3}|[A-Z]$)[^\n]*)$/;
 
 function tidyWhitespace(text) {
   return text.replace(/(?:\. ?){4,}|_{4,}/g, ' ').replace(/\s+/g, ' ');
@@ -38,18 +45,26 @@ function takeWords(words, characterCount) {
 }
 
 function getTextBefore(text, offset) {
-  const context = text.slice(
-    Math.max(0, offset - CONTEXT_CHARACTER_COUNT),
-    offset,
-  );
-  const words = tidyWhitespace(context).trimStart().split(' ').reverse();
+  const context = text
+    .slice(Math.max(0, offset - CONTEXT_CHARACTER_COUNT), offset)
+    .split(BLOCK_SEPARATOR)
+    .pop();
+  const lineStart = SENTENCE_LINE_PATTERN.exec(
+    context + text[offset],
+  )?.[1].slice(0, -1);
+  const words = tidyWhitespace(lineStart ?? context)
+    .trimStart()
+    .split(' ')
+    .reverse();
   const keptWords = takeWords(words, LEADING_CHARACTER_COUNT);
   const ellipsis = keptWords.length < words.length ? '…' : '';
   return ellipsis + keptWords.reverse().join(' ');
 }
 
 function getTextAfter(text, offset) {
-  const context = text.slice(offset, offset + CONTEXT_CHARACTER_COUNT);
+  const [context] = text
+    .slice(offset, offset + CONTEXT_CHARACTER_COUNT)
+    .split(BLOCK_SEPARATOR);
   const words = tidyWhitespace(context).trimEnd().split(' ');
   const keptWords = takeWords(words, TRAILING_CHARACTER_COUNT);
   return keptWords.join(' ') + (keptWords.length < words.length ? '…' : '');

@@ -31,6 +31,21 @@ test('marks the right word after a hyphenated one', async () => {
   );
 });
 
+test('starts at a heading instead of the page header above it', async () => {
+  expect(
+    await getSnippet(
+      'Printed copies expire.\nAMIODARONE\nClass III',
+      'amiodarone',
+    ),
+  ).toBe('[AMIODARONE] Class III');
+});
+
+test('keeps the start of a sentence that wraps before the match', async () => {
+  expect(await getSnippet('Do not give\nAmiodarone', 'amiodarone')).toBe(
+    'Do not give [Amiodarone]',
+  );
+});
+
 test('never cuts through a dose, wherever it falls', async () => {
   const dose = '0.1 - 0.2 mg / kg';
   const paddings = Array.from({ length: 30 }, (_, count) => 'a '.repeat(count));
@@ -55,6 +70,15 @@ test('drops Markdown syntax and keeps clinical symbols', async () => {
   expect(await library.getSnippet('pulse')).toBe(
     '[Pulse] <60: 2*3 or 4*5, see Shock',
   );
+});
+
+test('stays within one paragraph of an item', async () => {
+  const item = buildIndexedItem('Pain', {
+    markdown: '1. Splint\n2. Give fentanyl\n3. Reassess',
+  });
+  const library = await createIndexedLibrary({ content: [item] });
+
+  expect(await library.getSnippet('fentanyl')).toBe('Give [fentanyl]');
 });
 
 test('shows the tag that matched', async () => {

@@ -1,6 +1,7 @@
 import { distance } from 'fastest-levenshtein';
 
 const MIN_WORD_LENGTH = 4;
+const MIN_SOUND_LENGTH = 6;
 const UNFINISHED_WORD_COST = 0.4;
 const FIRST_LETTER_COST = 0.4;
 const SOUND_COST = 0.9;
@@ -51,7 +52,7 @@ function getCost(word, soundKey, candidate) {
   const editCount = extraLength > 3 ? Infinity : countEdits(word, candidate);
   const costs = [editCount];
   if (
-    editCount > 1 &&
+    word.length >= MIN_SOUND_LENGTH &&
     editCount <= Math.min(4, word.length / 2) &&
     getSoundKey(candidate) === soundKey
   ) {

@@ -139,7 +139,7 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xs,
   },
   field: { flex: 1 },
-  goButton: { minWidth: 88 },
+  goButton: { minWidth: 88, marginTop: spacing.xs },
   list: { flexGrow: 0 },
   listContent: { paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
 });

@@ -24,7 +24,7 @@ export function NoMatch({ query, suggestions, onSelect }) {
           {title}
         </ThemedText>
         <ThemedText color="textMuted">
-          Did you mean one of these? Check the spelling before you tap.
+          Did you mean this instead? Read the name before you tap.
         </ThemedText>
         <SuggestionChips suggestions={suggestions} onSelect={onSelect} />
       </Card>

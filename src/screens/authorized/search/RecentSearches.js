@@ -16,7 +16,7 @@ export function RecentSearches({ onSelect }) {
       <EmptyState
         icon={Search}
         title="Search everything"
-        message="Protocols, drugs, PDF pages, hospitals and tools. Brand names and abbreviations work, and so does no signal."
+        message="Find protocols, drugs, PDF pages, hospitals and tools, with or without a signal."
       />
     );
   }
