@@ -6,11 +6,10 @@ import {
   createOrganization,
   renderApp,
 } from '../support';
+import { pressButton, pressControl } from '../support/interactions';
 
 const EMPTY_STATE_TEXT = 'Pin items from any screen with the pin icon';
 
-const pressControl = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const listPinLabels = () =>
   screen
     .getAllByRole('button', { name: /, (Protocol|Medication)$/ })
@@ -39,8 +38,8 @@ async function createLibrary() {
 
 async function pinItem(device, item) {
   await device.navigate('ContentDetail', { id: item.id });
-  await pressControl('button', 'Pin');
-  await pressControl('button', 'Back');
+  await pressButton('Pin');
+  await pressButton('Back');
 }
 
 test('a Medical pin is hidden in Operations and shown again in Medical', async () => {
@@ -64,9 +63,9 @@ test('a pinned protocol shows a 4-year-old’s dose in mL 3 taps from Home', asy
   await device.setAirplaneMode(true);
   await device.launchApp();
 
-  await pressControl('button', 'Seizure, Protocol');
-  await pressControl('button', 'Set patient');
-  await pressControl('button', '4 years, 16 kg');
+  await pressButton('Seizure, Protocol');
+  await pressButton('Set patient');
+  await pressButton('4 years, 16 kg');
 
   expect(await screen.findByText('0.64 mL of 5 mg/mL')).toBeOnTheScreen();
 });
@@ -103,8 +102,8 @@ test('the pin of an unpublished item reads "Item removed" and can be unpinned', 
   });
   await device.sync();
 
-  await pressControl('button', /^Item removed/);
-  await pressControl('button', 'Unpin');
+  await pressButton(/^Item removed/);
+  await pressButton('Unpin');
 
   await waitFor(() =>
     expect(screen.getByText(EMPTY_STATE_TEXT)).toBeOnTheScreen(),

@@ -5,9 +5,8 @@ import {
   createOrganization,
   renderApp,
 } from '../support';
+import { pressButton, pressControl } from '../support/interactions';
 
-const pressControl = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const listCheckedLabels = () =>
   screen
     .queryAllByRole('checkbox', { checked: true })
@@ -58,12 +57,12 @@ test('a completed run is shared with its problem note', async () => {
   const { device } = await openChecklist('standard');
   await pressControl('checkbox', 'Monitor');
   await pressControl('checkbox', 'Oxygen');
-  await pressControl('button', 'Report problem: Suction');
+  await pressButton('Report problem: Suction');
   fireEvent.changeText(screen.getByLabelText('What is wrong?'), 'Cracked lid');
-  await pressControl('button', 'Mark as a problem');
-  await pressControl('button', 'Complete');
+  await pressButton('Mark as a problem');
+  await pressButton('Complete');
 
-  await pressControl('button', 'Share');
+  await pressButton('Share');
 
   expect(device.controls.getCalls('linking.shareText')).toEqual([
     [expect.stringContaining('PROBLEM: Suction – Cracked lid')],

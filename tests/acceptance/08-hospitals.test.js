@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import {
   addMember,
@@ -6,6 +6,7 @@ import {
   createOrganization,
   renderApp,
 } from '../support';
+import { pressButton } from '../support/interactions';
 
 const DOOR_CODE = '0042#';
 const POSITION = { lat: 40, lng: -105 };
@@ -27,8 +28,6 @@ const HOSPITALS = [
 
 let account;
 
-const pressControl = async (role, name) =>
-  fireEvent.press(await screen.findByRole(role, { name }));
 const listHospitalNames = () =>
   screen
     .getAllByText(/^(Alder Valley|Birch Falls|Zenith Medical)$/)
@@ -57,13 +56,13 @@ async function openHospitals(locationPermission = 'denied') {
 
 async function openHospitalDetail() {
   const device = await openHospitals();
-  await pressControl('button', /^Zenith Medical/);
+  await pressButton(/^Zenith Medical/);
   await screen.findByText('Door codes');
   return device;
 }
 
 async function revealDoorCode() {
-  await pressControl('button', 'Show Ambulance bay door code');
+  await pressButton('Show Ambulance bay door code');
   await screen.findByText(DOOR_CODE);
 }
 
@@ -83,7 +82,7 @@ describe('with location denied', () => {
     await openHospitalDetail();
     expect(screen.queryByText(DOOR_CODE)).toBeNull();
 
-    await pressControl('button', 'Show Ambulance bay door code');
+    await pressButton('Show Ambulance bay door code');
 
     expect(await screen.findByText(DOOR_CODE)).toBeOnTheScreen();
   });
@@ -92,7 +91,7 @@ describe('with location denied', () => {
     const { controls } = await openHospitalDetail();
     await revealDoorCode();
 
-    await pressControl('button', 'Directions');
+    await pressButton('Directions');
 
     expect(controls.getCalls('linking.openDirections')).toEqual([
       [
@@ -110,7 +109,7 @@ describe('with location denied', () => {
 test('granting location sorts nearest first, with no coordinates last', async () => {
   await openHospitals('undetermined');
 
-  await pressControl('button', /^Show nearest first/);
+  await pressButton(/^Show nearest first/);
 
   await screen.findByText('0.7 mi');
   expect(listHospitalNames()).toEqual([
