@@ -9,15 +9,15 @@ import { ChangeBadge } from './ChangeBadge';
 /** An item that waits for the member's acknowledgement. */
 export function ReviewRow({ item }) {
   const navigation = useNavigation();
-  const { note, publishedAt } = listChanges(item)
+  const { publishedAt } = listChanges(item)
     .filter(change => change.requiresAcknowledgement)
     .pop();
+  const { icon, label } = getContentType(item);
   return (
     <ListRow
-      icon={getContentType(item).icon}
+      icon={icon}
       title={item.title}
-      subtitle={joinDetails(formatDate(publishedAt), note)}
-      subtitleLineCount={1}
+      subtitle={joinDetails(label, formatDate(publishedAt))}
       trailing={<ChangeBadge item={item} />}
       onPress={() => navigation.navigate('WhatChanged', { id: item.id })}
     />

@@ -103,6 +103,7 @@ export function PendingChangeScreen({ route, navigation }) {
           next={snapshot}
           previousLabel={item.status === 'published' ? 'Live' : 'Draft'}
           nextLabel="Pending"
+          isPending
         />
       ) : (
         <VersionBody snapshot={snapshot} />

@@ -56,7 +56,7 @@ export function PendingChangesScreen({ navigation }) {
           <EmptyState
             icon={CalendarClock}
             title="No pending changes"
-            message="When you edit an item, choose Schedule or Later to keep the change here until it is due."
+            message="When you edit an item, choose Schedule or Not yet to keep the change here until it goes live."
             actionLabel="Go back"
             onAction={navigation.goBack}
           />

@@ -44,9 +44,7 @@ export function TimelineRow({ revision, isFirst, isLast, onPress }) {
             </ThemedText>
             {isLive && <Badge label="Live" tone="success" />}
           </View>
-          {revision.note ? (
-            <ThemedText numberOfLines={3}>{revision.note}</ThemedText>
-          ) : null}
+          {revision.note ? <ThemedText>{revision.note}</ThemedText> : null}
           <ThemedText variant="secondary" color="textMuted">
             {formatPeriod(revision)}
             {'\n'}

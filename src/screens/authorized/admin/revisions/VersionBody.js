@@ -25,6 +25,7 @@ export function VersionBody({ snapshot }) {
   const itemsById = useSelector(selectContentItemsById);
   const pdfs = listVersionPdfs(snapshot, useSelector(selectDocumentsById));
   const { body } = snapshot;
+  // Any type but 'medication' leaves out the dose chips.
   const textOnlyItem = {
     ...snapshot,
     type: 'sop',

@@ -15,7 +15,7 @@ import {
 } from '../../admin/editor/linkedProtocols';
 import { DiffText } from './DiffText';
 
-function FactBox({ label, tone, facts }) {
+function FactBox({ label, tone, facts, isSuperseded }) {
   const { colors } = useTheme();
   return (
     <View
@@ -31,7 +31,7 @@ function FactBox({ label, tone, facts }) {
           key={fact}
           variant="title"
           color={tone}
-          style={tone === 'danger' && styles.superseded}
+          style={isSuperseded && styles.superseded}
         >
           {fact}
         </ThemedText>
@@ -40,7 +40,7 @@ function FactBox({ label, tone, facts }) {
   );
 }
 
-/** One entry of compareDoses. `nextLabel` names the later version. */
+/** One entry of compareDoses. While `isPending`, the earlier rule still applies. */
 export function DoseDifference({
   previous,
   next,
@@ -49,6 +49,7 @@ export function DoseDifference({
   noteParts,
   previousLabel,
   nextLabel,
+  isPending,
 }) {
   const row = next ?? previous;
   const protocols = findLinkingProtocols(
@@ -66,6 +67,7 @@ export function DoseDifference({
               label={next ? previousLabel : 'Removed'}
               tone="danger"
               facts={was}
+              isSuperseded={!isPending}
             />
           )}
           {next && (

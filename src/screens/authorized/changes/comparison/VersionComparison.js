@@ -47,6 +47,7 @@ export function VersionComparison({
   next,
   previousLabel = 'Was',
   nextLabel = 'Now',
+  isPending = false,
 }) {
   const itemsById = useSelector(selectContentItemsById);
   const documentsById = useSelector(selectDocumentsById);
@@ -73,6 +74,7 @@ export function VersionComparison({
               {...dose}
               previousLabel={previousLabel}
               nextLabel={nextLabel}
+              isPending={isPending}
             />
           )}
         />

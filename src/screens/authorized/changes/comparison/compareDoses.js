@@ -34,7 +34,7 @@ function describeDifference(previous, next) {
         return [];
       }
       return isDoseRowSupported(row)
-        ? [formatDoseSummary(row)]
+        ? formatDoseSummary(row).split(' · ')
         : ['Update the app'];
     };
     return { was: listWholeRule(previous), now: listWholeRule(next) };

@@ -91,7 +91,10 @@ export function listVersionPdfs(version, documentsById) {
 }
 
 export const describePdf = ({ file, range }) =>
-  [file?.title ?? 'PDF', range && `pages ${range.firstPage}–${range.lastPage}`]
+  [
+    file?.title ?? 'Deleted PDF',
+    range && `pages ${range.firstPage}–${range.lastPage}`,
+  ]
     .filter(Boolean)
     .join(', ');
 
