@@ -74,7 +74,7 @@ const CALCULATIONS = [
 ];
 
 const SCORE_ANSWERS = {
-  gcs: ['Eyes 2, To pain', 'Verbal 2, Sounds', 'Motor 4, Withdraws from pain'],
+  gcs: ['Eyes 2, To pain', 'Verbal 2, Sounds', 'Motor 4, Withdraws'],
   apgar: [
     'Appearance 1, Blue extremities',
     'Pulse 2, 100 or more',

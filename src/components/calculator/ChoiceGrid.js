@@ -8,7 +8,7 @@ import { splitIntoRows } from '../../utils/splitIntoRows';
 // The screen's gutters plus a card's padding.
 const HORIZONTAL_INSET = 4 * spacing.lg;
 
-function ChoiceTile({ option, isSelected, isRadio, onPress }) {
+function ChoiceTile({ option, isSelected, isRadio, isDense, onPress }) {
   const { colors } = useTheme();
   const surfaceColor = useSurfaceColor();
   return (
@@ -44,8 +44,8 @@ function ChoiceTile({ option, isSelected, isRadio, onPress }) {
       </ThemedText>
       {option.caption ? (
         <ThemedText
-          variant={isSelected ? 'secondaryBold' : 'secondary'}
-          style={[styles.text, styles.caption]}
+          variant={`${isDense ? 'caption' : 'secondary'}${isSelected ? 'Bold' : ''}`}
+          style={styles.text}
         >
           {option.caption}
         </ThemedText>
@@ -58,7 +58,7 @@ function ChoiceTile({ option, isSelected, isRadio, onPress }) {
  * Large tiles for `options` of `{value, title, caption?, label?, swatchColor?}`.
  * With `value` (null for none) it is a radio group, and without it a set of
  * buttons. It drops columns until each tile has `minTileWidth` at the current
- * text size.
+ * text size. `isDense` makes the captions smaller.
  */
 export function ChoiceGrid({
   label,
@@ -66,6 +66,7 @@ export function ChoiceGrid({
   value,
   maxColumnCount = 3,
   minTileWidth = 76,
+  isDense = false,
   onSelect,
 }) {
   const { width, fontScale } = useWindowDimensions();
@@ -91,6 +92,7 @@ export function ChoiceGrid({
               key={option.value}
               option={option}
               isRadio={isRadio}
+              isDense={isDense}
               isSelected={option.value === value}
               onPress={() => onSelect(option.value)}
             />
@@ -122,5 +124,4 @@ const styles = StyleSheet.create({
     borderRadius: 5,
   },
   text: { textAlign: 'center' },
-  caption: { fontSize: 13, lineHeight: 18 },
 });

@@ -23,7 +23,8 @@ export function NumberField({
       keyboardType="decimal-pad"
       autoComplete="off"
       autoCorrect={false}
-      selectTextOnFocus
+      // Only a prefilled value: a late selection would swallow a typed digit.
+      selectTextOnFocus={!isVisited && value !== ''}
       onBlur={() => setIsVisited(true)}
       onChangeText={text => {
         setIsVisited(true);

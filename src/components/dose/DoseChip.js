@@ -89,6 +89,11 @@ function ChipBody({
   const ruleDetailText = patient
     ? ruleText
     : joinParts(...listDoseLimits(doseRow), formatConcentration(doseRow));
+  // A calculated dose fits the patient, so its criteria need no line.
+  const contextText = joinParts(
+    !doseText && formatDoseCriteria(doseRow),
+    showsIndication && doseRow.indication,
+  );
   const warnings = [
     ...(doseText ? doseText.notes.map(({ text }) => text) : []),
     applicability === 'ageRequired' && 'This dose depends on age',
@@ -132,14 +137,16 @@ function ChipBody({
         {!patient && <ChipFigures amountText={formatBaseDose(doseRow)} />}
       </View>
       <View style={styles.details}>
-        <ThemedText variant="secondary" color="textMuted">
-          {joinParts(
-            formatDoseCriteria(doseRow),
-            showsIndication && doseRow.indication,
-          )}
-        </ThemedText>
+        {contextText ? (
+          <ThemedText
+            variant={patient ? 'secondary' : 'secondaryBold'}
+            color={patient ? 'textMuted' : 'text'}
+          >
+            {contextText}
+          </ThemedText>
+        ) : null}
         {isExcluded && (
-          <ThemedText variant="secondaryBold" color="textMuted">
+          <ThemedText variant="secondaryBold">
             {formatMismatch(doseRow, patient)}
           </ThemedText>
         )}

@@ -25,7 +25,9 @@ function useDetailText(patient) {
   const now = Math.max(useNow(CLOCK_INTERVAL_MS), patient.setAt);
   return [
     formatPounds(patient.weightKg),
-    POPULATION_LABELS[patient.population],
+    patient.isPopulationOverridden
+      ? `Treated as ${patient.population}`
+      : POPULATION_LABELS[patient.population],
     formatTimeAgo(patient.setAt, now),
   ].join(' · ');
 }

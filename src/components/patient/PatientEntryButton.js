@@ -1,5 +1,7 @@
 import { useState } from 'react';
-import { Button, ConfirmSheet } from '..';
+import { Keyboard } from 'react-native';
+import { shallowEqual } from 'react-redux';
+import { Button, Notice } from '..';
 import {
   estimateWeightFromAge,
   formatAge,
@@ -18,7 +20,7 @@ function formatImplausibleWeight({ weightKg, ageMonths }) {
  * A press with a null `entry` calls `onInvalid`.
  */
 export function PatientEntryButton({ label, entry, onSubmit, onInvalid }) {
-  const [isConfirming, setIsConfirming] = useState(false);
+  const [questionedEntry, setQuestionedEntry] = useState(null);
 
   const submitEntry = () => {
     if (entry === null) {
@@ -26,24 +28,31 @@ export function PatientEntryButton({ label, entry, onSubmit, onInvalid }) {
     } else if (isWeightPlausible(entry.weightKg, entry.ageMonths)) {
       onSubmit(entry);
     } else {
-      setIsConfirming(true);
+      Keyboard.dismiss();
+      setQuestionedEntry(entry);
     }
   };
 
+  if (entry === null || !shallowEqual(entry, questionedEntry)) {
+    return <Button label={label} onPress={submitEntry} />;
+  }
+  // "Go back" takes the first button's position, so a double tap confirms nothing.
   return (
     <>
-      <Button label={label} onPress={submitEntry} />
-      {isConfirming && (
-        <ConfirmSheet
-          isVisible
-          title="Is this weight right?"
-          message={formatImplausibleWeight(entry)}
-          confirmLabel={`Use ${formatKilograms(entry.weightKg)}`}
-          cancelLabel="Go back"
-          onConfirm={() => onSubmit(entry)}
-          onClose={() => setIsConfirming(false)}
-        />
-      )}
+      <Notice
+        role="alert"
+        tone="danger"
+        message={formatImplausibleWeight(entry)}
+      />
+      <Button
+        label={`Use ${formatKilograms(entry.weightKg)}`}
+        onPress={() => onSubmit(entry)}
+      />
+      <Button
+        variant="secondary"
+        label="Go back"
+        onPress={() => setQuestionedEntry(null)}
+      />
     </>
   );
 }

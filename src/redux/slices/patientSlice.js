@@ -62,13 +62,18 @@ export const selectPediatricLimits = state =>
 /** The patient whether or not it has expired. Doses come from `usePatient`. */
 export const selectStoredPatient = createSelector(
   [state => state.patient.entry, selectPediatricLimits],
-  (entry, limits) =>
-    entry
-      ? {
-          ...entry,
-          population: entry.populationOverride ?? getPopulation(entry, limits),
-        }
-      : null,
+  (entry, limits) => {
+    if (!entry) {
+      return null;
+    }
+    const defaultPopulation = getPopulation(entry, limits);
+    const population = entry.populationOverride ?? defaultPopulation;
+    return {
+      ...entry,
+      population,
+      isPopulationOverridden: population !== defaultPopulation,
+    };
+  },
 );
 
 /** A clock that was set back leaves the elapsed time unknown, so that expires too. */

@@ -29,7 +29,7 @@ function SurfaceDrawing({ shapes, fraction }) {
   const createPaint = color => ({
     fill: color,
     stroke: color,
-    strokeWidth: 0.5,
+    strokeWidth: 1,
   });
   return (
     <>
@@ -37,7 +37,7 @@ function SurfaceDrawing({ shapes, fraction }) {
         shapes={shapes}
         fill="none"
         stroke={colors.outline}
-        strokeWidth={2.6}
+        strokeWidth={3}
       />
       <ShapeGroup shapes={shapes} {...createPaint(colors.inset)} />
       {fraction > 0 && (

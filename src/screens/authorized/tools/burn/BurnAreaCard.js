@@ -40,10 +40,10 @@ function SurfaceList({ surfaces, marks, onPressSurface }) {
 export function BurnAreaCard({ surfaces, marks, onChangeMarks }) {
   const [extent, setExtent] = useState(1);
   const [showsList, setShowsList] = useState(false);
-  const Picker = showsList ? SurfaceList : BodyDiagram;
 
   const toggleSurface = ({ id }) =>
     onChangeMarks({ ...marks, [id]: marks[id] === extent ? 0 : extent });
+  const pickerProps = { surfaces, marks, onPressSurface: toggleSurface };
 
   return (
     <Card>
@@ -53,11 +53,7 @@ export function BurnAreaCard({ surfaces, marks, onChangeMarks }) {
         value={extent}
         onChange={setExtent}
       />
-      <Picker
-        surfaces={surfaces}
-        marks={marks}
-        onPressSurface={toggleSurface}
-      />
+      {!showsList && <BodyDiagram {...pickerProps} />}
       <FieldRow>
         <Button
           variant="text"
@@ -73,6 +69,7 @@ export function BurnAreaCard({ surfaces, marks, onChangeMarks }) {
           onPress={() => onChangeMarks({})}
         />
       </FieldRow>
+      {showsList && <SurfaceList {...pickerProps} />}
     </Card>
   );
 }

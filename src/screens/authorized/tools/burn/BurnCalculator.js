@@ -87,9 +87,9 @@ function createResult({ chart, ageYears, burnedFractions, weightKg }) {
   const totalText = formatQuantity(totalMl, 'mL');
   return {
     figures: [
-      areaFigure,
       { label: 'First 8 h from burn', text: firstText },
       { label: 'Total in 24 h', text: totalText },
+      areaFigure,
     ],
     figureVariant: 'dose',
     summary: { text: areaFigure.text, detail: `${firstText} in first 8 h` },

@@ -30,5 +30,5 @@ const styles = StyleSheet.create({
     columnGap: spacing.lg,
     rowGap: spacing.md,
   },
-  figure: { flexGrow: 1, flexShrink: 1, minWidth: '45%' },
+  figure: { flexShrink: 1, minWidth: '46%' },
 });

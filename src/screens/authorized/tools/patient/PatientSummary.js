@@ -6,7 +6,12 @@ import {
   POPULATION_LABELS,
   RANGES,
 } from '../../../../calculators';
-import { Card, SegmentedControl, ThemedText } from '../../../../components';
+import {
+  Card,
+  Notice,
+  SegmentedControl,
+  ThemedText,
+} from '../../../../components';
 import { AddAgeButton } from '../../../../components/patient/AddAgeButton';
 import { overridePopulation } from '../../../../redux/slices/patientSlice';
 import { Figures } from '../parts/Figures';
@@ -56,6 +61,12 @@ export function PatientSummary({ patient }) {
           value={patient.population}
           onChange={population => dispatch(overridePopulation(population))}
         />
+        {patient.isPopulationOverridden && (
+          <Notice
+            tone="danger"
+            message={`By your agency’s limits this patient is ${isPediatric ? 'an adult' : 'pediatric'}.`}
+          />
+        )}
         {patient.ageMonths === null && (
           <>
             <ThemedText variant="secondary" color="textMuted">

@@ -68,6 +68,8 @@ export function ScoreCalculator({ tool }) {
             }))}
             value={answers[name] ?? null}
             maxColumnCount={4}
+            minTileWidth={options.length === 4 ? 74 : 80}
+            isDense={options.length > 3}
             onSelect={value =>
               setAnswers(currentAnswers => ({
                 ...currentAnswers,

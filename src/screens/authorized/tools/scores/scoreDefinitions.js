@@ -43,8 +43,8 @@ const GCS_VERBAL_CAPTIONS = {
   ],
 };
 const GCS_BEST_MOTOR_CAPTIONS = {
-  standard: ['Obeys', 'Localizes'],
-  infant: ['Moves spontaneously', 'Withdraws to touch'],
+  standard: ['Obeys', 'Localizes', 'Withdraws'],
+  infant: ['Moves spontaneously', 'Withdraws to touch', 'Withdraws to pain'],
 };
 
 export const GCS_SCORE = {
@@ -69,7 +69,6 @@ export const GCS_SCORE = {
     createDescendingItem('verbal', 'Verbal', GCS_VERBAL_CAPTIONS[variant]),
     createDescendingItem('motor', 'Motor', [
       ...GCS_BEST_MOTOR_CAPTIONS[variant],
-      'Withdraws from pain',
       'Abnormal flexion',
       'Extension',
       'None',
