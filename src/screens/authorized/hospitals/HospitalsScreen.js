@@ -127,6 +127,8 @@ export function HospitalsScreen({ navigation }) {
       }
     >
       <RowList
+        // A new order starts at its top, with no recycled row out of reading order.
+        key={position ? 'distance' : 'name'}
         hasSeparateCards
         items={entries}
         keyExtractor={entry => entry.hospital.id}

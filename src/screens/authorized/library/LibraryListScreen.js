@@ -142,6 +142,7 @@ export function LibraryListScreen({ navigation, route }) {
         />
       ) : (
         <RowList
+          key={sort}
           items={visibleEntries}
           renderRow={renderEntry}
           header={
