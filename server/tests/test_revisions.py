@@ -75,6 +75,22 @@ def test_sync_carries_the_note_and_the_previous_version(member, medication):
     assert get_doses([item["change"]["previous"]]) == [0.2]
 
 
+def test_a_text_edit_keeps_the_dose_change_before_it(admin, member, medication):
+    update_item(admin, update_item(admin, medication, tags=["Versd"]), tags=["Versed"])
+
+    [change] = get_item(member, medication)["earlierUnreadChanges"]
+
+    assert (change["version"], get_doses([change["previous"]])) == (2, [0.2])
+
+
+def test_an_old_dose_change_is_not_sent_again(admin, member, medication, database):
+    database.execute("UPDATE revisions SET published_at = published_at - interval '31 days'")
+
+    update_item(admin, medication, tags=["Versed"])
+
+    assert get_item(member, medication)["earlierUnreadChanges"] == []
+
+
 def test_the_previous_version_is_never_a_draft(admin, member, medication):
     draft = update_item(admin, change_dose(medication, dosePerKg=9), status="draft")
     update_item(admin, change_dose(draft, dosePerKg=0.3), status="published")

@@ -1,18 +1,47 @@
 import { differenceInDays } from 'date-fns';
+import { shallowEqual } from 'react-redux';
 
 /** A change that needs no acknowledgement loses its badge after this long. */
 const RECENT_DAY_COUNT = 30;
 
-/** The current change, after the earlier ones that the member had not read at its sync. */
-export function listChanges(item) {
-  return item?.change
-    ? [...(item.earlierUnreadChanges ?? []), item.change]
-    : [];
+/** The current change, after the earlier ones that the member has not read. */
+export function listChanges(item, seenVersion = 0) {
+  if (!item?.change) {
+    return [];
+  }
+  const earlierChanges = (item.earlierUnreadChanges ?? []).filter(
+    change => change.requiresAcknowledgement || change.version > seenVersion,
+  );
+  return [...earlierChanges, item.change];
 }
 
-/** The version to compare `item` with, or null for its first publication. */
-export function getBaseline(item) {
-  return listChanges(item).find(change => change.previous)?.previous ?? null;
+/**
+ * Each dose row as it was before its latest change. The oldest version alone
+ * would hide a wrong dose that was published and then corrected.
+ */
+function listPreviousDoseRows(item, snapshots) {
+  const findRow = ({ doseRows }, id) => doseRows.find(row => row.id === id);
+  const newestFirst = [...snapshots].reverse();
+  const rowIds = new Set(
+    snapshots.flatMap(({ doseRows }) => doseRows.map(row => row.id)),
+  );
+  return [...rowIds].flatMap(id => {
+    const differingSnapshot = newestFirst.find(
+      snapshot => !shallowEqual(findRow(snapshot, id), findRow(item, id)),
+    );
+    return findRow(differingSnapshot ?? item, id) ?? [];
+  });
+}
+
+/** What to compare `item` with to show listChanges, or null for a first publication. */
+export function getBaseline(item, seenVersion) {
+  const snapshots = listChanges(item, seenVersion)
+    .map(change => change.previous)
+    .filter(Boolean);
+  if (snapshots.length === 0) {
+    return null;
+  }
+  return { ...snapshots[0], doseRows: listPreviousDoseRows(item, snapshots) };
 }
 
 /** An acknowledgement covers its version and every earlier one. */

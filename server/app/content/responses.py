@@ -5,6 +5,7 @@ objects, because rebuilding a model for each child row would dominate the cost o
 `ContentResponse` describes the result.
 """
 
+from datetime import timedelta
 from typing import Any
 from uuid import UUID
 
@@ -24,6 +25,8 @@ from app.schemas import Timestamp, format_timestamp
 
 JsonObject = dict[str, Any]
 
+RECENT_DOSE_CHANGE_PERIOD = timedelta(days=30)
+
 IS_REVISION_OF_ITEM = and_(
     Revision.org_id == ContentItem.org_id, Revision.content_item_id == ContentItem.id
 )
@@ -39,7 +42,8 @@ class ContentResponse(ContentSnapshot):
         description="How this version was published; null for a draft."
     )
     earlier_unread_changes: list[ChangeResponse] = Field(
-        description="Earlier versions that the caller has yet to acknowledge, oldest first."
+        description="Earlier versions that require acknowledgement or recently changed a dose, "
+        "and that the caller has not acknowledged; oldest first."
     )
     pending_change: PendingChangeResponse | None = Field(description="Always null for members.")
     last_published_dose_rows: list[DoseRowFields] | None = Field(
@@ -103,6 +107,13 @@ async def _add_changes(
         previous.content_item_id == Revision.content_item_id,
         previous.version == Revision.previous_version,
     )
+    # A correction of a typo must not hide the dose change that came just before it.
+    is_recent_dose_change = and_(
+        Revision.published_at > ContentItem.updated_at - RECENT_DOSE_CHANGE_PERIOD,
+        previous_snapshot.where(
+            previous.snapshot["doseRows"] != Revision.snapshot["doseRows"]
+        ).exists(),
+    )
     is_acknowledged = exists().where(
         Acknowledgement.org_id == Revision.org_id,
         Acknowledgement.content_item_id == Revision.content_item_id,
@@ -125,7 +136,7 @@ async def _add_changes(
             ContentItem.status == "published",
             or_(
                 Revision.version == ContentItem.version,
-                and_(Revision.requires_acknowledgement, ~is_acknowledged),
+                and_(Revision.requires_acknowledgement | is_recent_dose_change, ~is_acknowledged),
             ),
         )
         .order_by(Revision.version)

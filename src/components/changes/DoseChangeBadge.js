@@ -1,4 +1,6 @@
+import { useSelector } from 'react-redux';
 import { hasSameRule } from '../../calculators';
+import { selectSeenVersion } from '../../redux/slices/seenChangesSlice';
 import { getBaseline } from '../../utils/changeStatus';
 import { ChangeBadge } from './ChangeBadge';
 
@@ -12,7 +14,10 @@ const isUnchanged = (previousRow, row) =>
 
 /** "Updated" on a dose row that its medication's unseen change added or altered. */
 export function DoseChangeBadge({ medication, doseRowId, style }) {
-  const baseline = getBaseline(medication);
+  const seenVersion = useSelector(state =>
+    selectSeenVersion(state, medication?.id),
+  );
+  const baseline = getBaseline(medication, seenVersion);
   const previousRow = findDoseRow(baseline, doseRowId);
   const row = findDoseRow(medication, doseRowId);
   if (!baseline || !row || (previousRow && isUnchanged(previousRow, row))) {

@@ -16,6 +16,8 @@ export const seenChangesSlice = createSlice({
 
 export const { changeSeen } = seenChangesSlice.actions;
 
+export const selectSeenVersion = (state, itemId) => state.seenChanges[itemId];
+
 const selectLatestAcknowledgements = createSelector(
   [selectAcknowledgements],
   acknowledgements =>
@@ -39,7 +41,7 @@ export const selectNeedsAcknowledgement = (state, item) =>
 export const selectChangeBadge = (state, item) =>
   getChangeBadge(item, {
     acknowledgedVersion: selectLatestAcknowledgement(state, item?.id)?.version,
-    seenVersion: state.seenChanges[item?.id],
+    seenVersion: selectSeenVersion(state, item?.id),
     joinedAt: selectMember(state)?.joinedAt,
   });
 

@@ -20,6 +20,7 @@ import {
   changeSeen,
   selectLatestAcknowledgement,
   selectNeedsAcknowledgement,
+  selectSeenVersion,
 } from '../../../redux/slices/seenChangesSlice';
 import { selectIsAdmin } from '../../../redux/slices/sessionSlice';
 import { getBaseline, listChanges } from '../../../utils/changeStatus';
@@ -65,8 +66,12 @@ function ChangeDetail({ item, isSuperseding, navigation }) {
   const acknowledgement = useSelector(state =>
     selectLatestAcknowledgement(state, id),
   );
-  const baseline = getBaseline(item);
-  const changes = listChanges(item).reverse();
+  // Kept from the first render, because showing this screen advances it.
+  const [seenVersion] = useState(
+    useSelector(state => selectSeenVersion(state, id)),
+  );
+  const baseline = getBaseline(item, seenVersion);
+  const changes = listChanges(item, seenVersion).reverse();
   const requiredChange = changes.find(change => change.requiresAcknowledgement);
   const { icon, noun } = getContentType(item);
 
