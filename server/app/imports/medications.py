@@ -57,14 +57,17 @@ async def import_medications(
 ) -> list[ImportRecord]:
     """Write the rows unless `is_dry_run` or any reader ends up with an error."""
     plan = await run_in_threadpool(_plan_import, await _load_medications(session, admin), readers)
-    if not is_dry_run and not any(reader.errors for reader in readers):
-        await create_drafts(
-            session, admin, [entry.merged.snapshot for entry in plan if entry.stored is None]
-        )
-        for entry in plan:
-            if entry.stored and entry.merged.is_changed:
-                await _save_update(session, admin, entry.stored, entry.merged.snapshot)
-    return [entry.describe() for entry in plan]
+    records = [entry.describe() for entry in plan]
+    if is_dry_run or any(reader.errors for reader in readers):
+        return records
+
+    new_snapshots = [entry.merged.snapshot for entry in plan if entry.stored is None]
+    drafts = iter(await create_drafts(session, admin, new_snapshots))
+    for entry, record in zip(plan, records, strict=True):
+        record.content_item_id = (entry.stored.item if entry.stored else next(drafts)).id
+        if entry.stored and entry.merged.is_changed:
+            await _save_update(session, admin, entry.stored, entry.merged.snapshot)
+    return records
 
 
 async def list_medication_rows(session: AsyncSession, admin: Member) -> list[list[object]]:

@@ -48,6 +48,7 @@ class ImportRecord(ResponseModel):
     action: ImportAction
     title: str
     detail: str = ""
+    content_item_id: UUID | None = Field(default=None, exclude=True)
     is_pending_change: bool = False
     dose_changes: list[DoseRowChange] = Field(default_factory=list)
 
@@ -60,6 +61,7 @@ class ImportResult(ResponseModel):
     updated_count: int
     unchanged_count: int
     pending_change_count: int
+    changed_item_ids: list[UUID] = Field(description="The medications that were written.")
     error_count: int
     errors: list[RowError] = Field(description="The first errors, by row.")
     records: list[ImportRecord] = Field(description="The first records that change.")

@@ -115,6 +115,9 @@ def build_result(
         updated_count=action_counts["update"],
         unchanged_count=action_counts["unchanged"],
         pending_change_count=sum(record.is_pending_change for record in records),
+        changed_item_ids=[
+            record.content_item_id for record in changed_records if record.content_item_id
+        ],
         error_count=len(errors),
         errors=list(errors[:MAX_REPORTED_ERROR_COUNT]),
         records=changed_records[:MAX_PREVIEW_RECORD_COUNT],
