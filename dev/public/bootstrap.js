@@ -4,6 +4,11 @@
 import * as pdfjs from '/vendor/pdfjs/pdf.min.mjs';
 import initializeSqlite from '/vendor/sqlite/sqlite3.mjs';
 
+// useWindowDimensions reads this, and on a desktop the app has only a column.
+Object.defineProperty(window.visualViewport, 'width', {
+  get: () => document.body.clientWidth / window.visualViewport.scale,
+});
+
 pdfjs.GlobalWorkerOptions.workerSrc = '/vendor/pdfjs/pdf.worker.min.mjs';
 const pdfWorker = new pdfjs.PDFWorker();
 
