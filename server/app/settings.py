@@ -29,7 +29,7 @@ class Settings(DatabaseSettings):
     database_pool_size: int = Field(default=10, ge=1)
     password_hash_rounds: int = Field(default=12, ge=4, le=16)
     scheduler_enabled: bool = True
-    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR", "CRITICAL"] = "INFO"
 
     @field_validator("jwt_secret")
     @classmethod

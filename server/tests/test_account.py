@@ -8,6 +8,15 @@ from tests.builders import (
     read_json,
     sign_in_again,
 )
+from tests.content_builders import (
+    build_link,
+    create_hospital,
+    create_item,
+    create_medication,
+    put_pending_change,
+    put_pin,
+)
+from tests.document_builders import upload_pdf
 
 NEW_PASSWORD = "a different password"
 
@@ -72,8 +81,23 @@ def test_only_member_must_confirm_deleting_organization(admin, exit_route):
 
 
 def test_confirmed_exit_of_only_member_deletes_organization(admin, exit_route, database):
+    protocol = create_item(admin, medicationLinks=[build_link(create_medication(admin))])
+    read_json(put_pending_change(admin, protocol, title="Revised"))
+    read_json(put_pin(admin, protocol["id"]))
+    upload_pdf(admin, contentItemId=protocol["id"])
+    create_hospital(admin)
+
     read_json(admin.request(*exit_route, params={"deletesOrganization": True}))
     assert database.execute("SELECT count(*) FROM organizations").fetchone() == (0,)
+
+
+def test_content_outlives_its_deleted_author(admin):
+    author = create_member(admin, role="admin")
+    protocol = create_item(author)
+    read_json(put_pin(author, protocol["id"]))
+    read_json(author.delete("/account"))
+    revisions = read_json(admin.get(f"/content/{protocol['id']}/revisions"))
+    assert [revision["authorName"] for revision in revisions] == ["Former member"]
 
 
 def test_deleted_account_loses_access(member):

@@ -135,12 +135,12 @@ test('members and settings', async ({ page, app }) => {
 
 test('offline and missing files', async ({ page, app }) => {
   const { capture } = createSteps(page, app);
-  await page.route('**/documents/*/file', route => route.abort());
+  await page.route('**/documents/*/file*', route => route.abort());
   await app.open('admin');
   await app.navigate('SyncStatus');
   await capture('Not ready offline', 'sync-missing');
 
-  await page.unroute('**/documents/*/file');
+  await page.unroute('**/documents/*/file*');
   await page.getByRole('button', { name: 'Sync now' }).click();
   await capture(/^Ready offline$/, 'sync-ready');
 

@@ -6,8 +6,7 @@ export const ACCOUNT_TEXT_BY_CODE = {
     'The mail server is unavailable, so nothing was sent. Try again later.',
   magic_link_expired: 'This link has expired. Links last 10 minutes.',
   magic_link_used: 'This link was already used. Each link works once.',
-  magic_link_invalid: 'This link isn’t valid. Use the newest e-mail.',
-  already_member: 'You already belong to an organization.',
+  magic_link_invalid: 'This link isn’t valid. It may be old or incomplete.',
   last_admin:
     'An organization needs an admin. Make someone else an admin first.',
 };

@@ -15,7 +15,11 @@ function TargetRow({ id }) {
     <View style={styles.target}>
       <Divider />
       {item ? (
-        <ContentRow item={item} subtitle={getContentType(item).label} />
+        <ContentRow
+          item={item}
+          subtitle={getContentType(item).label}
+          trailing={null}
+        />
       ) : (
         <ListRow icon={FileX} tone="neutral" title="Item removed" />
       )}

@@ -1,15 +1,12 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useSelector } from 'react-redux';
-import { getErrorText } from '../../../../api/errors';
 import { fetchMembers } from '../../../../api/members';
 import {
   Button,
   EmptyState,
   GroupLabel,
-  LoadingCards,
   RowList,
   Screen,
   SearchField,
@@ -18,6 +15,7 @@ import { useServerData } from '../../../../hooks/useServerData';
 import { useSyncRefresh } from '../../../../hooks/useSyncRefresh';
 import { selectOrganization } from '../../../../redux/slices/sessionSlice';
 import { formatCount } from '../../../../utils/text';
+import { LoadingState } from '../revisions/LoadingState';
 import { InviteCodeCard } from './InviteCodeCard';
 import { InviteSheet } from './InviteSheet';
 import { MemberRow } from './MemberRow';
@@ -32,7 +30,7 @@ function filterMembers(members, query) {
   );
 }
 
-function RosterPlaceholder({ data: members, error, reload }) {
+function RosterPlaceholder({ data: members, ...loadState }) {
   if (members) {
     return (
       <EmptyState
@@ -42,19 +40,7 @@ function RosterPlaceholder({ data: members, error, reload }) {
       />
     );
   }
-  if (!error) {
-    return <LoadingCards />;
-  }
-  return (
-    <EmptyState
-      icon={CloudOff}
-      tone="warning"
-      title="Can’t load the roster"
-      message={getErrorText(error)}
-      actionLabel="Try again"
-      onAction={reload}
-    />
-  );
+  return <LoadingState errorTitle="Can’t load the roster" {...loadState} />;
 }
 
 export function MembersScreen() {
