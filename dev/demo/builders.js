@@ -33,7 +33,7 @@ function buildItem(type, title, fields) {
   const getSectionId = heading => getDemoId(`${title}/${heading}`);
   const noticeSections =
     type === 'medication' || (type === 'protocol' && sections.length > 0)
-      ? [{ heading: 'Notice', lines: [DEMO_NOTICE] }]
+      ? [{ heading: 'Demo only', lines: [DEMO_NOTICE] }]
       : [];
 
   return {

@@ -1,3 +1,4 @@
+const { DEMO_LOGINS } = require('../../dev/demo/logins');
 const { addMember, createOrganization } = require('../support/accounts');
 const { expect, test } = require('../support/playwright');
 
@@ -139,4 +140,24 @@ test('empty library', async ({ page, app }) => {
   await app.navigate('LibraryList', { type: 'protocol', mode: 'medical' });
   await expect(page.getByText('No protocols yet')).toBeVisible();
   await app.capture('library-list-empty');
+});
+
+test('first sync', async ({ page, app }) => {
+  await app.open();
+  await page.route('**/sync*', route => route.abort());
+  // Left unanswered, so that the download stays in progress.
+  await page.route('**/documents/*/file*', () => {});
+  await page
+    .getByLabel('E-mail', { exact: true })
+    .fill(DEMO_LOGINS.member.email);
+  await page
+    .getByLabel('Password', { exact: true })
+    .fill(DEMO_LOGINS.member.password);
+  await getButton(page, 'Sign in').click();
+  await expect(page.getByText('Library not downloaded yet')).toBeVisible();
+  await app.capture('home-first-sync-failed');
+  await page.unroute('**/sync*');
+  await getButton(page, 'Try again').click();
+  await expect(page.getByText('Downloading PDFs and pictures')).toBeVisible();
+  await app.capture('home-first-sync');
 });

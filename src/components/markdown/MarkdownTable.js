@@ -8,12 +8,37 @@ import { useTheme } from '../../hooks/useTheme';
 import { radius, spacing } from '../../styles';
 import { InlineText } from './InlineText';
 
-const MIN_COLUMN_WIDTH = 100;
+const MIN_COLUMN_WIDTH = 48;
+const CHARACTER_WIDTH = 7.5;
+
+const getPlainText = tokens =>
+  tokens
+    .map(token => (token.tokens ? getPlainText(token.tokens) : token.raw))
+    .join('');
+
+/** Fits the column's longest word, so that no drug name or number is split. */
+function getColumnWidth(cells, fontScale) {
+  const wordLengths = cells
+    .flatMap(cell => getPlainText(cell.tokens).split(/\s+/))
+    .map(word => word.length);
+  return (
+    Math.max(MIN_COLUMN_WIDTH, Math.max(...wordLengths) * CHARACTER_WIDTH) *
+      fontScale +
+    2 * spacing.sm
+  );
+}
 
 /** Draws a table token. Columns share the width, and scroll sideways when they do not fit. */
 export function MarkdownTable({ token }) {
   const { colors } = useTheme();
-  const columnWidth = MIN_COLUMN_WIDTH * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
+  const rows = [token.header, ...token.rows];
+  const columnWidths = token.header.map((_, index) =>
+    getColumnWidth(
+      rows.map(cells => cells[index]),
+      fontScale,
+    ),
+  );
   return (
     <ScrollView
       horizontal
@@ -22,7 +47,7 @@ export function MarkdownTable({ token }) {
       contentContainerStyle={styles.content}
     >
       <View role="table" style={styles.content}>
-        {[token.header, ...token.rows].map((cells, rowIndex) => (
+        {rows.map((cells, rowIndex) => (
           <View
             key={rowIndex}
             role="row"
@@ -37,7 +62,7 @@ export function MarkdownTable({ token }) {
               <View
                 key={columnIndex}
                 role={cell.header ? 'columnheader' : 'cell'}
-                style={[styles.cell, { width: columnWidth }]}
+                style={[styles.cell, { width: columnWidths[columnIndex] }]}
               >
                 <InlineText
                   variant="secondary"

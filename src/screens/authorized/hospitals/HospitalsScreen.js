@@ -56,7 +56,7 @@ export function HospitalsScreen({ navigation }) {
   const hasHospitals = hospitals.length > 0;
   const addHospital = () => navigation.navigate('HospitalEditor', {});
 
-  const header = hasHospitals && (
+  const header = (
     <>
       <CapabilityFilter filter={filter} onChange={setFilter} />
       <RowGroup>
@@ -108,7 +108,8 @@ export function HospitalsScreen({ navigation }) {
     <Screen
       title="Hospitals"
       subtitle={hasHospitals && getSubtitle(permission, position)}
-      isScrollable={false}
+      isScrollable={!hasHospitals}
+      refresh={refresh}
       actions={
         <>
           {isAdmin && (
@@ -126,21 +127,25 @@ export function HospitalsScreen({ navigation }) {
         </>
       }
     >
-      <RowList
-        // A new order starts at its top, with no recycled row out of reading order.
-        key={position ? 'distance' : 'name'}
-        hasSeparateCards
-        items={entries}
-        keyExtractor={entry => entry.hospital.id}
-        renderRow={entry => (
-          <HospitalCard
-            {...entry}
-            highlightedCapabilities={listFilterCapabilities(filter)}
-          />
-        )}
-        {...{ header, footer, empty }}
-        {...refresh}
-      />
+      {hasHospitals ? (
+        <RowList
+          // A new order starts at its top, with no recycled row out of reading order.
+          key={position ? 'distance' : 'name'}
+          hasSeparateCards
+          items={entries}
+          keyExtractor={entry => entry.hospital.id}
+          renderRow={entry => (
+            <HospitalCard
+              {...entry}
+              highlightedCapabilities={listFilterCapabilities(filter)}
+            />
+          )}
+          {...{ header, footer, empty }}
+          {...refresh}
+        />
+      ) : (
+        empty
+      )}
     </Screen>
   );
 }

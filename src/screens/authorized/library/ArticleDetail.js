@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Chip, ChipRow, EmptyState } from '../../../components';
 import { PatientBar } from '../../../components/patient/PatientBar';
-import { useTheme } from '../../../hooks/useTheme';
 import { spacing } from '../../../styles';
 import { getContentType } from '../../../utils/contentTypes';
 import { listAttachments, listSections } from './body/sections';
@@ -17,7 +16,6 @@ const MIN_JUMP_CHIP_COUNT = 3;
 
 /** A protocol, an SOP or an equipment guide. */
 export function ArticleDetail({ item }) {
-  const { colors } = useTheme();
   const blocks = [
     ...listSections(item),
     ...(listAttachments(item).length > 0
@@ -32,33 +30,32 @@ export function ArticleDetail({ item }) {
     scrollToAnchor,
     scrollProps,
   } = useSectionAnchors(anchors.map(anchor => anchor.id));
-  const hasJumpChips = anchors.length >= MIN_JUMP_CHIP_COUNT;
   const usesPatient =
     item.type === 'protocol' || item.medicationLinks.length > 0;
 
   return (
     <ContentScreen
       item={item}
-      headerContent={usesPatient && <PatientBar showsSetButton />}
-      scrollProps={
-        hasJumpChips ? { ...scrollProps, stickyHeaderIndices: [0] } : undefined
+      headerContent={
+        <>
+          {usesPatient && <PatientBar showsSetButton />}
+          {anchors.length >= MIN_JUMP_CHIP_COUNT && (
+            <ChipRow>
+              {anchors.map(({ id, heading }) => (
+                <Chip
+                  key={id}
+                  label={heading}
+                  aria-label={`Jump to ${heading}`}
+                  isSelected={id === activeAnchorId}
+                  onPress={() => scrollToAnchor(id)}
+                />
+              ))}
+            </ChipRow>
+          )}
+        </>
       }
+      scrollProps={scrollProps}
     >
-      {hasJumpChips && (
-        <View style={[styles.jumpBar, { backgroundColor: colors.page }]}>
-          <ChipRow>
-            {anchors.map(({ id, heading }) => (
-              <Chip
-                key={id}
-                label={heading}
-                aria-label={`Jump to ${heading}`}
-                isSelected={id === activeAnchorId}
-                onPress={() => scrollToAnchor(id)}
-              />
-            ))}
-          </ChipRow>
-        </View>
-      )}
       <View ref={containerRef} collapsable={false} style={styles.blocks}>
         <ContentNotices item={item} />
         <SectionsBody item={item} getAnchorRef={getAnchorRef} />
@@ -76,11 +73,5 @@ export function ArticleDetail({ item }) {
 }
 
 const styles = StyleSheet.create({
-  jumpBar: {
-    margin: -spacing.lg,
-    marginBottom: -spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-  },
   blocks: { flexGrow: 1, gap: spacing.md },
 });

@@ -3,9 +3,8 @@ import { spacing } from '../../../styles';
 
 /**
  * Scrolls to anchored blocks and reports which one is being read.
- * `containerRef` goes on the view that holds the anchors and directly follows
- * the sticky bar: an anchor's offset in it is then the scroll offset that puts
- * the anchor just under that bar.
+ * `containerRef` goes on the view that holds the anchors, which is the scroll
+ * view's first child.
  */
 export function useSectionAnchors(anchorIds) {
   const scrollViewRef = useRef(null);
@@ -17,7 +16,7 @@ export function useSectionAnchors(anchorIds) {
 
   const measureAnchor = (id, onMeasured) =>
     nodesById.current[id]?.measureLayout(containerRef.current, (_x, y) => {
-      offsetsById.current[id] = y;
+      offsetsById.current[id] = y + spacing.xs;
       onMeasured?.(offsetsById.current[id]);
     });
 

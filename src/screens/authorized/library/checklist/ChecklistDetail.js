@@ -121,8 +121,12 @@ export function ChecklistDetail({ item: checklist }) {
     createChecklistRun(checklist, null);
   const isRunnable = run.format !== 'reference' && run.items.length > 0;
 
-  const toggleItem = (itemId, index) => {
-    if (canCheckItem(run, itemId)) {
+  const pressItem = (item, index) => {
+    const itemId = item.id;
+    if (run.problemNotesByItemId[itemId]) {
+      // Unchecking would discard the typed note.
+      setProblemItem(item);
+    } else if (canCheckItem(run, itemId)) {
       dispatch(itemChecked({ checklist, itemId }));
       haptics.vibrate('tick');
       if (run.format === 'sequential' && index + 1 < run.items.length) {
@@ -154,7 +158,7 @@ export function ChecklistDetail({ item: checklist }) {
       <ChecklistItemRow
         run={run}
         item={item}
-        onPress={() => toggleItem(item.id, index)}
+        onPress={() => pressItem(item, index)}
         onReportProblem={() => setProblemItem(item)}
       />
     ) : (
