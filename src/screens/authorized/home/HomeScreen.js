@@ -7,6 +7,7 @@ import { ReviewList } from '../../../components/changes/ReviewList';
 import { SyncedEmptyState } from '../../../components/library/SyncedEmptyState';
 import { AlertPermissionCard } from '../../../components/notifications/AlertPermissionCard';
 import { NotificationBell } from '../../../components/notifications/NotificationBell';
+import { SetupGuide } from '../../../components/onboarding/SetupGuide';
 import { PatientBar } from '../../../components/patient/PatientBar';
 import { SetPatientButton } from '../../../components/patient/SetPatientButton';
 import { useNow } from '../../../hooks/useNow';
@@ -60,6 +61,7 @@ export function HomeScreen({ navigation }) {
         </FieldRow>
       )}
       <SyncProgressCard />
+      <SetupGuide />
       {pins.length > 0 ? (
         <PinGrid key={mode} pins={pins} scrollViewRef={scrollViewRef} />
       ) : (
