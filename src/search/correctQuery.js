@@ -3,7 +3,7 @@ import { selectSimilarWords } from './indexReader';
 import { isOptionalWord, splitWords } from './parseQuery';
 import { isCorrectable, MAX_CORRECTION_COST, rankSpellings } from './spelling';
 
-const MAX_CANDIDATE_COUNT = 5;
+const MAX_CANDIDATE_COUNT = 4;
 const MAX_SUGGESTION_COUNT = 3;
 const MAX_UNKNOWN_WORD_COUNT = 3;
 // A candidate this much further than the best one is not worth offering.

@@ -41,22 +41,24 @@ export async function selectRankedEntries(
   }
   // A record's tags and code count as its title. A page's subheadings do not.
   const titleColumns = isPage ? 'title' : '{title keywords}';
-  const tiers = [
-    [
-      TIER_SCORES.title,
-      `${titleColumns} : ${buildMatchExpression(parsedQuery)}`,
-    ],
-    [TIER_SCORES.literal, buildAnyExpression(parsedQuery.literals)],
-    ...(parsedQuery.conjunctions.length > 0
-      ? [[TIER_SCORES.phrase, buildAnyExpression(parsedQuery.phrases)]]
-      : []),
-  ];
+  const tiers = parsedQuery.isTitleOnly
+    ? []
+    : [
+        [
+          TIER_SCORES.title,
+          `${titleColumns} : ${buildMatchExpression(parsedQuery)}`,
+        ],
+        [TIER_SCORES.literal, buildAnyExpression(parsedQuery.literals)],
+        ...(parsedQuery.conjunctions.length > 0
+          ? [[TIER_SCORES.phrase, buildAnyExpression(parsedQuery.phrases)]]
+          : []),
+      ];
   const tierSum = tiers
-    .map(([score]) => `${score} * ${IS_MATCHED_BY}`)
-    .join(' + ');
+    .map(([score]) => `${score} * ${IS_MATCHED_BY} + `)
+    .join('');
   return database.execute(
     `SELECT entries.id AS entryId, record_id AS recordId, page,
-       ${tierSum} + ${TIER_SCORES.listing} * is_listing AS tier
+       ${tierSum}${TIER_SCORES.listing} * is_listing AS tier
      FROM ${MATCHING_ENTRIES}
        AND page IS ${isPage ? 'NOT NULL' : 'NULL'} AND +record_id IN ${LIST_VALUES}
      ORDER BY tier DESC, bm25(entry_text, 12, ${isPage ? 2 : 6}, 1), page LIMIT ?`,

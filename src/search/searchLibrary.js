@@ -83,10 +83,16 @@ export async function searchLibrary(
   query,
   { catalog, mode = null, limits = {} },
 ) {
-  const findQueryMatches = text =>
-    searchWithFallback(text, parsedQuery =>
-      findMatches(database, restrictSingleLetter(parsedQuery), catalog),
-    );
+  // Correction probes the query that it then shows.
+  const searchesByText = new Map();
+  function findQueryMatches(text) {
+    if (!searchesByText.has(text)) {
+      const search = parsedQuery =>
+        findMatches(database, restrictSingleLetter(parsedQuery), catalog);
+      searchesByText.set(text, searchWithFallback(text, search));
+    }
+    return searchesByText.get(text);
+  }
   const isInMode = record =>
     !mode || !record.modes || record.modes.includes(mode);
 
