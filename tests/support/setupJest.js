@@ -12,10 +12,16 @@ jest.mock('react-native-get-random-values', () => ({}));
 // Node 20 has no global WebSocket.
 global.WebSocket ??= require('ws');
 
-// @react-navigation/stack reads a deprecated export, which warns in every test file.
+const IGNORED_WARNINGS = [
+  // @react-navigation/stack reads this export when it loads.
+  'InteractionManager has been deprecated',
+  // Jest's ScrollView mock has no node handle.
+  'animatedRef is not initialized in useScrollOffset',
+];
+
 const { warn } = console;
 console.warn = (message, ...details) => {
-  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+  if (!IGNORED_WARNINGS.some(text => String(message).includes(text))) {
     warn(message, ...details);
   }
 };
