@@ -54,6 +54,7 @@ export function needsAcknowledgement(item, acknowledgedVersion = 0) {
 
 /**
  * @param {object} reader
+ * @param {string} [reader.memberId] An item is not new to its author.
  * @param {number} [reader.acknowledgedVersion]
  * @param {number} [reader.seenVersion]
  * @param {string} [reader.joinedAt] Earlier changes are not news to the member.
@@ -63,9 +64,16 @@ export function getChangeBadge(item, reader, now = Date.now()) {
   if (!item?.change) {
     return null;
   }
-  const { acknowledgedVersion = 0, seenVersion = 0, joinedAt } = reader;
+  const {
+    acknowledgedVersion = 0,
+    seenVersion = 0,
+    joinedAt,
+    memberId,
+  } = reader;
   const { version, publishedAt, previous } = item.change;
+  const isOwnNewItem = !previous && item.updatedBy === memberId;
   const isUnseen =
+    !isOwnNewItem &&
     version > Math.max(seenVersion, acknowledgedVersion) &&
     !(Date.parse(publishedAt) < Date.parse(joinedAt)) &&
     differenceInDays(now, publishedAt) < RECENT_DAY_COUNT;

@@ -23,6 +23,12 @@ describe('getChangeBadge', () => {
   test.each([
     ['marks a first version as new', buildChange(1), {}, 'new'],
     ['marks a later version as updated', buildChange(2), {}, 'updated'],
+    [
+      'skips a new item for its author',
+      buildChange(1),
+      { memberId: 'author' },
+      null,
+    ],
     ['gives a draft no badge', null, {}, null],
     ['clears once seen', buildChange(2), { seenVersion: 2 }, null],
     [
@@ -51,7 +57,9 @@ describe('getChangeBadge', () => {
       null,
     ],
   ])('%s', (_, change, reader, expected) => {
-    expect(getChangeBadge({ change }, reader, NOW)).toBe(expected);
+    expect(getChangeBadge({ change, updatedBy: 'author' }, reader, NOW)).toBe(
+      expected,
+    );
   });
 });
 

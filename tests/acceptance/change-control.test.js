@@ -190,6 +190,21 @@ test('an admin publishes a pending change from the list', async () => {
   expect((await fetchItem(medication)).doseRows[0].maxDose).toBe(8);
 });
 
+test('a held change is reviewed against the correction before it is published', async () => {
+  await savePendingDose(medication, { maxDose: 8 });
+  await publishDose({ maxDose: 6 });
+  const device = await renderApp({ account: admin });
+  await device.navigate('PendingChange', { id: medication.id });
+  await screen.findByLabelText('Live: max 6 mg');
+
+  await pressButton('Review in the editor');
+  await pressButton('Save');
+  await pressButton('Publish');
+
+  await screen.findByText('Nothing pending');
+  expect((await fetchItem(medication)).doseRows[0].maxDose).toBe(8);
+});
+
 test('an admin reminds those who have not read a change', async () => {
   await publishDose({ maxDose: 8 }, REQUIRED);
   await admin.sendRequest('PUT', `${getPath(medication)}/acknowledgements/2`);

@@ -42,6 +42,7 @@ export const selectChangeBadge = (state, item) =>
   getChangeBadge(item, {
     acknowledgedVersion: selectLatestAcknowledgement(state, item?.id)?.version,
     seenVersion: selectSeenVersion(state, item?.id),
+    memberId: selectMember(state)?.id,
     joinedAt: selectMember(state)?.joinedAt,
   });
 

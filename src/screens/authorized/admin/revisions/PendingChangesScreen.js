@@ -1,13 +1,7 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
-import {
-  Badge,
-  EmptyState,
-  ListRow,
-  RowList,
-  Screen,
-} from '../../../../components';
+import { EmptyState, ListRow, RowList, Screen } from '../../../../components';
 import { describePendingChange } from '../../../../components/changes/pendingChangeText';
 import { useSyncRefresh } from '../../../../hooks/useSyncRefresh';
 import { selectContentItems } from '../../../../redux/slices/librarySlice';
@@ -42,11 +36,7 @@ export function PendingChangesScreen({ navigation }) {
             icon={getContentType(item).icon}
             title={item.title}
             subtitle={describePendingChange(item.pendingChange)}
-            trailing={
-              item.pendingChange.status === 'held' ? (
-                <Badge label="Held" tone="warning" />
-              ) : null
-            }
+            tone={item.pendingChange.status === 'held' ? 'warning' : 'accent'}
             onPress={() =>
               navigation.navigate('PendingChange', { id: item.id })
             }
