@@ -152,7 +152,7 @@ test('Copy result copies the figures, the notes and the formula', async () => {
     expect(controls.state.clipboardText.split('\n')).toEqual([
       'Weight-based dose',
       'Give: 10 mg',
-      'Draw up: 2 mL, of 5 mg/mL',
+      'Draw up: 2 mL (of 5 mg/mL)',
       'Dose capped at the 10 mg max',
       '0.2 mg/kg × 120 kg = 24 mg, capped at 10 mg',
       '10 mg ÷ 5 mg/mL = 2 mL',

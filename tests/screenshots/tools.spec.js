@@ -1,3 +1,5 @@
+const { createOrganization } = require('../support/accounts');
+const { buildDoseRow, buildMedication } = require('../support/builders');
 const { test, expect } = require('../support/playwright');
 
 const press = (page, role, name) =>
@@ -183,4 +185,59 @@ test('patient', async ({ page, app }) => {
   await page.clock.setFixedTime(Date.now() + 31 * 60 * 1000);
   await expect(page.getByText('Doses are hidden')).toBeVisible();
   await app.capture('patient-expired');
+});
+
+test('unusual dose rows', async ({ page, app }) => {
+  const { admin } = await createOrganization();
+  const medication = await admin.sendRequest(
+    'POST',
+    '/content',
+    buildMedication({
+      title: 'Hydroxocobalamin with sodium thiosulfate, cyanide kit',
+      doseRows: [
+        { route: 'IN', dosePerKg: 1, rangeUpperBound: 1.5, maxDose: 20 },
+        {
+          route: 'IV',
+          unit: 'mcg',
+          isPerMinute: true,
+          dosePerKg: 5,
+          rangeUpperBound: 20,
+          maxDose: null,
+          concentrationPerMl: 1600,
+        },
+        { route: 'SQ', dosePerKg: 0.001, minDose: 0.02, concentrationPerMl: 1 },
+        { route: 'IO', minAgeMonths: 1 },
+      ].map(buildDoseRow),
+    }),
+  );
+  await app.open(admin);
+  await showTab(app);
+  await press(page, 'button', 'Set patient');
+  await press(page, 'radio', 'Tape color');
+  await press(page, 'button', 'White, 15–18 kg');
+  await app.navigate('PatientCard');
+  await app.capture('patient-unusual-rows');
+
+  const [rangeRow, infusionRow] = medication.doseRows;
+  const openRow = ({ id }) =>
+    app.navigate('Tool', {
+      toolId: 'dose',
+      medicationId: medication.id,
+      doseRowId: id,
+    });
+  await openRow(infusionRow);
+  await press(page, 'radio', '60');
+  await captureResult(page, app, 'tools-dose-infusion');
+  await openRow(rangeRow);
+  await captureResult(page, app, 'tools-dose-range');
+
+  await admin.sendRequest('PUT', `/content/${medication.id}`, {
+    ...medication,
+    doseRows: [{ ...rangeRow, maxDose: 15 }],
+  });
+  await page.getByRole('alert').last().scrollIntoViewIfNeeded();
+  await app.capture('tools-dose-changed');
+  await admin.sendRequest('DELETE', `/content/${medication.id}`);
+  await expect(page.getByText('Medication not available')).toBeVisible();
+  await app.capture('tools-dose-removed');
 });

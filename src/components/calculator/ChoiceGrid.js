@@ -1,6 +1,5 @@
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ThemedText, Touchable } from '..';
-import { useSurfaceColor } from '../../hooks/useSurfaceColor';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, sizes, spacing } from '../../styles';
 import { splitIntoRows } from '../../utils/splitIntoRows';
@@ -10,7 +9,6 @@ const HORIZONTAL_INSET = 4 * spacing.lg;
 
 function ChoiceTile({ option, isSelected, isRadio, isDense, onPress }) {
   const { colors } = useTheme();
-  const surfaceColor = useSurfaceColor();
   return (
     <Touchable
       role={isRadio ? 'radio' : 'button'}
@@ -23,7 +21,7 @@ function ChoiceTile({ option, isSelected, isRadio, isDense, onPress }) {
       style={[
         styles.tile,
         {
-          backgroundColor: isSelected ? colors.accentTint : surfaceColor,
+          backgroundColor: isSelected ? colors.accentTint : colors.card,
           borderColor: isSelected ? colors.accentBorder : colors.divider,
         },
       ]}

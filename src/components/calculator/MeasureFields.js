@@ -43,15 +43,16 @@ function MeasureField({ input, unitLabel, units, isOptional, ...fieldProps }) {
 }
 
 /** Takes the `input` of useWeightInput(), and shows the weight in both units. */
-export function WeightField({ input, ...fieldProps }) {
-  const formatOtherUnit = input.unit === 'kg' ? formatPounds : formatKilograms;
+export function WeightField({ input, hint, ...fieldProps }) {
+  const conversionText =
+    input.value !== null &&
+    `${formatKilograms(input.value)} = ${formatPounds(input.value)}`;
   return (
     <MeasureField
       input={input}
       label="Weight"
-      unit={
-        input.value === null ? input.unit : `= ${formatOtherUnit(input.value)}`
-      }
+      unit={input.unit}
+      hint={conversionText || hint}
       unitLabel="Weight unit"
       units={WEIGHT_UNITS}
       {...fieldProps}

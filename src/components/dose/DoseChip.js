@@ -1,4 +1,4 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import { StyleSheet, View } from 'react-native';
 import { Notice, ThemedText, Touchable } from '..';
@@ -16,38 +16,13 @@ import {
 import { usePatient } from '../../hooks/usePatient';
 import { usePreviousDoseRow } from '../../hooks/usePreviousDoseRow';
 import { useTheme } from '../../hooks/useTheme';
-import { radius, sizes, spacing } from '../../styles';
+import { radius, spacing } from '../../styles';
 import { AddAgeButton } from '../patient/AddAgeButton';
 import { DoseChangeNotice } from './DoseChangeNotice';
+import { DoseChipTitle } from './DoseChipTitle';
 import { formatMismatch, UNSUPPORTED_DOSE_MESSAGE } from './doseDescriptions';
 
 const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
-
-function ChipTitle({ medication, doseRow, showsMedicationName }) {
-  const navigation = useNavigation();
-  return (
-    <View style={styles.title}>
-      {showsMedicationName && (
-        <Touchable
-          role="link"
-          onPress={() =>
-            navigation.dispatch(
-              StackActions.push('ContentDetail', { id: medication.id }),
-            )
-          }
-          style={styles.nameTarget}
-        >
-          <ThemedText variant="bodyBold" style={styles.name}>
-            {medication.title}
-          </ThemedText>
-        </Touchable>
-      )}
-      <View style={styles.route}>
-        <ThemedText variant="bodyBold">{formatRoute(doseRow.route)}</ThemedText>
-      </View>
-    </View>
-  );
-}
 
 /** The patient's dose, or the rule itself when there is no patient. */
 function ChipFigures({ amountText, preparationText }) {
@@ -101,15 +76,7 @@ function ChipBody({
   ].filter(Boolean);
 
   return (
-    <View
-      style={[
-        styles.chip,
-        {
-          backgroundColor: isExcluded ? colors.card : colors.accentTint,
-          borderColor: isExcluded ? colors.divider : colors.accentBorder,
-        },
-      ]}
-    >
+    <View style={styles.chip}>
       {/* Lies under the content, because the name is a pressable of its own. */}
       <Touchable
         aria-label={`Calculate ${medication.title} ${formatRoute(doseRow.route)}, ${formatDoseCriteria(doseRow)}, ${ruleText}`}
@@ -120,11 +87,18 @@ function ChipBody({
             doseRowId: doseRow.id,
           })
         }
-        style={StyleSheet.absoluteFill}
+        style={[
+          StyleSheet.absoluteFill,
+          styles.surface,
+          {
+            backgroundColor: isExcluded ? colors.card : colors.accentTint,
+            borderColor: isExcluded ? colors.divider : colors.accentBorder,
+          },
+        ]}
       />
       <View style={styles.columns}>
         <View style={styles.ruleColumn}>
-          <ChipTitle {...{ medication, doseRow, showsMedicationName }} />
+          <DoseChipTitle {...{ medication, doseRow, showsMedicationName }} />
           {ruleDetailText ? (
             <View style={styles.inert}>
               <ThemedText variant="secondary" color="textMuted">
@@ -205,16 +179,9 @@ export function DoseChip({ showsMedicationName = true, ...bodyProps }) {
   return <ChipBody showsMedicationName={showsMedicationName} {...bodyProps} />;
 }
 
-// Grows the name's touch target to 48 without moving the text.
-const NAME_OVERHANG = (sizes.touchTarget - 22) / 2;
-
 const styles = StyleSheet.create({
-  chip: {
-    paddingHorizontal: spacing.md,
-    paddingVertical: 10,
-    borderWidth: 1,
-    borderRadius: radius.control,
-  },
+  chip: { paddingHorizontal: spacing.md, paddingVertical: 11 },
+  surface: { borderWidth: 1, borderRadius: radius.control },
   columns: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -234,19 +201,6 @@ const styles = StyleSheet.create({
     alignItems: 'flex-end',
     pointerEvents: 'none',
   },
-  title: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    columnGap: spacing.xs,
-    pointerEvents: 'box-none',
-  },
-  nameTarget: {
-    flexShrink: 1,
-    marginVertical: -NAME_OVERHANG,
-    paddingVertical: NAME_OVERHANG,
-  },
-  name: { textDecorationLine: 'underline' },
-  route: { flexShrink: 1, pointerEvents: 'none' },
   figure: { textAlign: 'right' },
   inert: { pointerEvents: 'none' },
   details: { gap: 2, pointerEvents: 'none' },

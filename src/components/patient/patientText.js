@@ -15,7 +15,7 @@ export function formatZoneWeight(zone) {
 /** Whether the weight is known or estimated, and from what. */
 export function formatWeightSource({ weightSource, ageMonths, tapeColor }) {
   if (weightSource === 'age') {
-    return `Estimated from age ${formatAge(ageMonths)}`;
+    return `Estimated from age ${formatAge(ageMonths).replace(/ years?$/, '')}`;
   }
   const sourceText =
     weightSource === 'tape'

@@ -2,13 +2,13 @@ import Baby from 'lucide-react-native/icons/baby';
 import Brain from 'lucide-react-native/icons/brain';
 import Cylinder from 'lucide-react-native/icons/cylinder';
 import IvBag from 'lucide-react-native/icons/iv-bag';
+import Droplet from 'lucide-react-native/icons/droplet';
 import Droplets from 'lucide-react-native/icons/droplets';
 import Eye from 'lucide-react-native/icons/eye';
 import FireExtinguisher from 'lucide-react-native/icons/fire-extinguisher';
 import Flame from 'lucide-react-native/icons/flame';
 import Gauge from 'lucide-react-native/icons/gauge';
 import HeartPulse from 'lucide-react-native/icons/heart-pulse';
-import Pipette from 'lucide-react-native/icons/pipette';
 import Ruler from 'lucide-react-native/icons/ruler';
 import PersonHeight from 'lucide-react-native/icons/person-height';
 import ScanFace from 'lucide-react-native/icons/scan-face';
@@ -81,7 +81,7 @@ export const TOOLS = [
       id: 'infusionRate',
       title: 'Infusion rate',
       subtitle: 'Dose to mL/h',
-      icon: Pipette,
+      icon: Droplet,
       Component: InfusionRateCalculator,
       keywords: ['drip', 'pump', 'pressor', 'mcg/kg/min', 'gtt'],
     },

@@ -137,7 +137,7 @@ export function BurnCalculator({ tool }) {
     <CalculatorScreen
       tool={tool}
       title="Burn assessment"
-      subtitle="Tap partial- and full-thickness burns"
+      subtitle="Partial and full thickness only"
       usesPatient
       pinsResult
       result={

@@ -3,6 +3,7 @@ import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import Pill from 'lucide-react-native/icons/pill';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   DOSE_UNITS,
@@ -42,6 +43,7 @@ import { createDoseResult } from './doseResult';
 import { DropFactorChips } from './DropFactorChips';
 import { useDoseSubject } from './useDoseSubject';
 
+const MIN_PAIRED_FIELDS_WIDTH = 360;
 const UNIT_OPTIONS = DOSE_UNITS.map(unit => ({ value: unit, label: unit }));
 
 /** Typed text by field name, discarded when a sync changes `agencyRow`. */
@@ -56,6 +58,7 @@ function useRuleEdits(agencyRow) {
 
 function DoseForm({ tool, medication = null, agencyRow = null }) {
   const navigation = useNavigation();
+  const { width } = useWindowDimensions();
   const subject = useDoseSubject(agencyRow);
   const previousRow = usePreviousDoseRow(agencyRow);
   const [edits, setEdits] = useRuleEdits(agencyRow);
@@ -74,6 +77,7 @@ function DoseForm({ tool, medication = null, agencyRow = null }) {
           weightKg: subject.weight?.value,
           dropFactor,
           warnings: [
+            previousRow && 'Your agency just changed this dose',
             isEdited && 'Edited: this is no longer your agency’s dose',
             medication?.status === 'draft' &&
               'Draft: this dose is not published',
@@ -82,6 +86,8 @@ function DoseForm({ tool, medication = null, agencyRow = null }) {
         })
       : null;
 
+  // A long unit in a half-width field would hide digits of the dose.
+  const fitsPairs = width >= MIN_PAIRED_FIELDS_WIDTH && !agencyRow?.isPerMinute;
   const inputs = fields.map(field => (
     <NumberField
       key={field.name}
@@ -112,6 +118,7 @@ function DoseForm({ tool, medication = null, agencyRow = null }) {
       tool={tool}
       subject={drugText ?? tool.title}
       usesPatient
+      pinsResult={agencyRow?.isPerMinute}
       result={result}
       source={
         agencyRow && !isEdited
@@ -147,7 +154,7 @@ function DoseForm({ tool, medication = null, agencyRow = null }) {
       <Card>
         {subject.weight && <WeightField input={subject.weight} />}
         {subject.age && <AgeField input={subject.age} />}
-        {splitIntoRows(inputs, 2).map(pair => (
+        {splitIntoRows(inputs, fitsPairs ? 2 : 1).map(pair => (
           <FieldRow key={pair[0].key}>{pair}</FieldRow>
         ))}
         {agencyRow?.isPerMinute && (

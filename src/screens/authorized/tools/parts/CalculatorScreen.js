@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { Screen, ThemedText } from '../../../../components';
 import { PatientBar } from '../../../../components/patient/PatientBar';
 import { PinButton } from '../../../../components/pins/PinButton';
@@ -5,6 +6,9 @@ import { useAnnouncement } from '../../../../hooks/useAnnouncement';
 import { ResultCard } from './ResultCard';
 import { ResultFooter } from './ResultFooter';
 import { useKeyboardVisibility } from './useKeyboardVisibility';
+
+// In a shorter window the result card starts below the visible area.
+const MIN_TALL_WINDOW_HEIGHT = 780;
 
 /**
  * @typedef {object} CalculatorResult
@@ -20,12 +24,18 @@ function getSummary({ summary, figures }) {
   return summary ?? { text: figures[0].text, detail: figures[0].label };
 }
 
+function formatFigure({ label, text, detail }) {
+  const detailText = detail ? ` (${detail.replace('\n', '. ')})` : '';
+  return `${label}: ${text}${detailText}`;
+}
+
+function formatSummary({ text, badge, detail }) {
+  return [text, badge?.label, detail].filter(Boolean).join(', ');
+}
+
 function listResultLines({ figures, summary, notices = [] }) {
-  const joinPresent = (...parts) => parts.filter(Boolean).join(', ');
   return [
-    ...(figures?.map(
-      ({ label, text, detail }) => `${label}: ${joinPresent(text, detail)}`,
-    ) ?? [joinPresent(summary.text, summary.badge?.label, summary.detail)]),
+    ...(figures?.map(formatFigure) ?? [formatSummary(summary)]),
     ...notices.map(notice => notice.message),
   ];
 }
@@ -41,7 +51,7 @@ function listResultLines({ figures, summary, notices = [] }) {
  * @param {string} [props.pendingText] Stands in the footer until there is a result.
  * @param {boolean} [props.usesPatient]
  * @param {boolean} [props.pinsResult] Keeps the result in the footer, where it
- *   otherwise shows only above an open keyboard.
+ *   otherwise shows only above an open keyboard or in a short window.
  * @param {React.ReactNode} [props.afterResult]
  */
 export function CalculatorScreen({
@@ -58,7 +68,8 @@ export function CalculatorScreen({
   afterResult,
   children,
 }) {
-  const showsSummary = useKeyboardVisibility() || pinsResult;
+  const isShortWindow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const showsSummary = useKeyboardVisibility() || isShortWindow || pinsResult;
   const resultLines = result ? listResultLines(result) : [];
   useAnnouncement(resultLines.join('. '));
 
