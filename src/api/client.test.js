@@ -121,6 +121,15 @@ test("reads a proxy's 413 as a file that is too large", async () => {
   });
 });
 
+test('refuses a PDF over 25 MB without sending it', async () => {
+  const file = { ...PDF_FILE, sizeBytes: 25 * 1024 * 1024 + 1 };
+
+  await expect(uploadDocument(api, { file })).rejects.toMatchObject({
+    code: 'file_too_large',
+  });
+  expect(server.getRequests('POST /documents')).toEqual([]);
+});
+
 test('passes field errors through', async () => {
   const fields = { title: 'Enter a title.' };
   server.handlers['POST /content'] = () => ({

@@ -2,6 +2,9 @@ import { sendMultipart } from './transfer';
 
 /** @typedef {import('./schema').components['schemas']['Document']} Document */
 
+const MAX_PDF_BYTES = 25 * 1024 * 1024;
+const MAX_IMAGE_BYTES = 15 * 1024 * 1024;
+
 export const getDocumentFileUrl = (api, { id, sha256 }) =>
   api.getUri({ url: `/documents/${id}/file`, params: { sha256 } });
 
@@ -17,7 +20,12 @@ export async function fetchDocument(api, id) {
  * @returns {Promise<Document>}
  */
 export function uploadDocument(api, { file, onProgress, signal, ...fields }) {
-  const request = { method: 'post', url: '/documents', fields };
+  const request = {
+    method: 'post',
+    url: '/documents',
+    fields,
+    maxBytes: MAX_PDF_BYTES,
+  };
   return sendMultipart(api, { ...request, file, onProgress, signal });
 }
 
@@ -30,7 +38,12 @@ export function updateDocument(
   api,
   { id, file, onProgress, signal, ...fields },
 ) {
-  const request = { method: 'put', url: `/documents/${id}`, fields };
+  const request = {
+    method: 'put',
+    url: `/documents/${id}`,
+    fields,
+    maxBytes: MAX_PDF_BYTES,
+  };
   return sendMultipart(api, { ...request, file, onProgress, signal });
 }
 
@@ -40,6 +53,6 @@ export async function deleteDocument(api, id) {
 
 /** @returns {Promise<Document>} Its id is the value of an `imageDocId`. */
 export function uploadImage(api, { file, onProgress, signal }) {
-  const request = { method: 'post', url: '/images' };
+  const request = { method: 'post', url: '/images', maxBytes: MAX_IMAGE_BYTES };
   return sendMultipart(api, { ...request, file, onProgress, signal });
 }

@@ -49,14 +49,30 @@ export async function runWithProgressTimeout(transfer, callerSignal) {
  * fields are omitted.
  *
  * @param {object} request `method`, `url`, an optional `signal`, and:
- * @param {{name: string, uploadPart: object}} [request.file] From a picker service.
+ * @param {{sizeBytes: number | null, uploadPart: object}} [request.file] From a picker service.
+ * @param {number} [request.maxBytes] The server's limit for `file`.
  * @param {object} [request.fields]
  * @param {(fraction: number) => void} [request.onProgress] From 0 to 1.
  */
 export async function sendMultipart(
   api,
-  { method, url, file, fields = {}, onProgress, signal: callerSignal },
+  {
+    method,
+    url,
+    file,
+    maxBytes,
+    fields = {},
+    onProgress,
+    signal: callerSignal,
+  },
 ) {
+  // The server closes the connection mid-upload, which would read as offline.
+  if (file?.sizeBytes > maxBytes) {
+    throw new ApiError({
+      code: 'file_too_large',
+      message: `file.sizeBytes ${file.sizeBytes} exceeds maxBytes ${maxBytes}`,
+    });
+  }
   const form = new FormData();
   Object.entries(fields)
     .filter(([, value]) => value !== null && value !== undefined)
