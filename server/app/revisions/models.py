@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Any
 from uuid import UUID, uuid4
 
-from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint, Uuid, select
+from sqlalchemy import ForeignKey, Index, Text, UniqueConstraint, select
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
 from sqlalchemy.orm import Mapped, column_property, mapped_column
 
@@ -49,7 +49,6 @@ class PendingChange(Base):
     org_id: Mapped[UUID] = mapped_column(ForeignKey("organizations.id", ondelete="CASCADE"))
     snapshot: Mapped[dict[str, Any]] = mapped_column(JSONB)
     publication: Mapped[dict[str, Any]] = mapped_column(JSONB)
-    document_ids: Mapped[list[UUID]] = mapped_column(ARRAY(Uuid))
     base_version: Mapped[int]
     status: Mapped[str]
     hold_reason: Mapped[str | None]

@@ -5,7 +5,6 @@ from uuid import UUID
 
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.content.file_references import list_file_references
 from app.content.models import ContentItem
 from app.content.queries import get_item
 from app.content.schemas import ContentSnapshot, Publication
@@ -45,7 +44,6 @@ async def save_pending_change(
             org_id=item.org_id,
             snapshot=snapshot.model_dump(mode="json"),
             publication=(request.publication or Publication()).model_dump(mode="json"),
-            document_ids=[reference.document_id for reference in list_file_references(snapshot)],
             base_version=item.version,
             status="scheduled" if request.effective_at else "draft",
             hold_reason=None,

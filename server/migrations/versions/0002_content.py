@@ -219,7 +219,6 @@ def upgrade() -> None:
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("snapshot", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
         sa.Column("publication", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
-        sa.Column("document_ids", postgresql.ARRAY(sa.Uuid()), nullable=False),
         sa.Column("base_version", sa.Integer(), nullable=False),
         sa.Column("status", sa.Text(), nullable=False),
         sa.Column("hold_reason", sa.Text(), nullable=True),
