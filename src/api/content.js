@@ -1,4 +1,4 @@
-/** @typedef {import('./schema').components['schemas']['ContentItem']} ContentItem */
+/** @typedef {import('./schema').components['schemas']['ContentResponse']} ContentItem */
 
 /** @returns {Promise<ContentItem>} */
 export async function fetchContentItem(api, id) {

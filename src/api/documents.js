@@ -1,6 +1,6 @@
 import { sendMultipart } from './transfer';
 
-/** @typedef {import('./schema').components['schemas']['Document']} Document */
+/** @typedef {import('./schema').components['schemas']['DocumentDetail']} Document */
 
 const MAX_PDF_BYTES = 25 * 1024 * 1024;
 const MAX_IMAGE_BYTES = 15 * 1024 * 1024;

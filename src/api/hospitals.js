@@ -1,4 +1,4 @@
-/** @typedef {import('./schema').components['schemas']['Hospital']} Hospital */
+/** @typedef {import('./schema').components['schemas']['HospitalResponse']} Hospital */
 
 /** @returns {Promise<Hospital>} */
 export async function createHospital(api, hospital) {

@@ -2,7 +2,7 @@ import { getAuthorizationHeaders } from './client';
 
 /**
  * @param {{sessionToken: string}} [tokens] Replaces the stored tokens.
- * @returns {Promise<import('./schema').components['schemas']['Membership']>}
+ * @returns {Promise<import('./schema').components['schemas']['MembershipResponse']>}
  */
 export async function fetchMembership(api, tokens) {
   const { data } = await api.get('/me', {
