@@ -77,7 +77,9 @@ test('a tap syncs first when the target is not cached', async () => {
   const device = await renderScriptedApp();
   await device.sync();
   const protocol = await createProtocol();
-  getTray(device).receive(await sendNotification({ targetItemId: protocol.id }));
+  getTray(device).receive(
+    await sendNotification({ targetItemId: protocol.id }),
+  );
 
   await tapPush(device);
 
@@ -165,6 +167,26 @@ test('reading the list clears the unread count', async () => {
   expect(
     await screen.findByRole('button', { name: 'Notifications' }),
   ).toBeOnTheScreen();
+});
+
+test('the push token is sent with the platform once the phone is online', async () => {
+  const device = await createDevice({ account: member, usesSocket: false });
+  await device.setAirplaneMode(true);
+  await device.launchApp();
+  await device.sync();
+  const put = jest.spyOn(device.getStore().dependencies.api, 'put');
+
+  await device.setAirplaneMode(false);
+
+  await waitUntil(() => put.mock.calls.length > 0);
+  expect(put).toHaveBeenCalledWith('/push-token', {
+    token: expect.any(String),
+    platform: 'ios',
+  });
+  await expect(put.mock.results[0].value).resolves.toHaveProperty(
+    'status',
+    204,
+  );
 });
 
 describe('the Send form', () => {

@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { act, screen } from '@testing-library/react-native';
 import { createHttpClient } from '../../dev/demo/httpClient';
+import { createTokenStore } from '../../src/storage/tokenStore';
 import {
   addMember,
   createAccount,
+  createDevice,
   createOrganization,
   renderApp,
   signIn,
@@ -79,6 +81,38 @@ describe('with a password', () => {
     await pressButton('Join');
 
     expect(await findHome()).toBeOnTheScreen();
+  });
+});
+
+describe('with a session token that the server refuses', () => {
+  async function launchOffline() {
+    const account = await createMember();
+    const device = await createDevice({ account, usesSocket: false });
+    await createTokenStore(device.services.secureStore).saveTokens({
+      ...account.tokens,
+      sessionToken: 'expired',
+    });
+    await device.setAirplaneMode(true);
+    await device.launchApp();
+    return device;
+  }
+
+  test('the library opens offline', async () => {
+    await launchOffline();
+
+    expect(await findHome()).toBeOnTheScreen();
+  });
+
+  test('the member stays signed in on reconnect', async () => {
+    const device = await launchOffline();
+
+    await device.setAirplaneMode(false);
+    await device.sync();
+
+    expect(device.getStore().getState()).toMatchObject({
+      session: { status: 'ready' },
+      sync: { isOffline: false, pullErrorCode: null },
+    });
   });
 });
 

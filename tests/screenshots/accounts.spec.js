@@ -2,6 +2,7 @@ const {
   addMember,
   createAccount,
   createOrganization,
+  waitForMail,
 } = require('../support/accounts');
 const { buildHospital, buildProtocol } = require('../support/builders');
 const { expect, test } = require('../support/playwright');
@@ -36,6 +37,14 @@ test('sign-in and join', async ({ page, app }) => {
   await press('Use this link');
   await capture(/isn’t valid/, 'link-invalid');
   await press('OK');
+  await page.route('**/auth/magic', route =>
+    route.fulfill({
+      status: 424,
+      json: { code: 'mail_unavailable', message: 'SMTP is unavailable' },
+    }),
+  );
+  await press('Send a new link');
+  await capture(/mail server is unavailable/, 'mail-unavailable');
   await press('Back');
 
   await press('Create an account');
@@ -53,6 +62,29 @@ test('sign-in and join', async ({ page, app }) => {
   await capture(/doesn’t work/, 'join');
   await press('Set up a new organization');
   await capture('New organization', 'create-organization');
+});
+
+test('magic link', async ({ page, app }) => {
+  const { press, capture } = createSteps(page, app);
+  const { admin } = await createOrganization();
+  await admin.sendRequest('POST', '/auth/magic', admin);
+  const { html, links } = await waitForMail(admin.email);
+  await page.setContent(html);
+  await capture('Sign in to Jumpbag', 'mail');
+  await page.goto(links[0]);
+  await capture('Finish signing in', 'landing-page');
+
+  const appLink = await page.getByRole('link').getAttribute('href');
+  await page.goto(
+    `${process.env.TEST_PREVIEW_URL}/?link=${encodeURIComponent(appLink)}`,
+  );
+  await capture('Choose a new password', 'new-password');
+  await press('Not now');
+
+  await app.navigate('Account');
+  await press('Delete account');
+  await press('Delete my account');
+  await capture(/only member/, 'delete-account');
 });
 
 test('More, notifications and the account', async ({ page, app }) => {
