@@ -6,6 +6,7 @@ import psycopg
 import pytest
 from fastapi.testclient import TestClient
 from pydantic import ValidationError
+from sqlalchemy import make_url
 
 from app.logs import format_exception
 from app.main import create_app
@@ -41,6 +42,19 @@ def test_database_outage_is_503(client_without_database, member, path):
 def test_refresh_during_database_outage_is_503(client_without_database):
     response = client_without_database.post("/auth/refresh", json={"refreshToken": "token"})
     assert read_error(response) == (503, "database_unavailable")
+
+
+def test_recovers_after_database_drops_connections(settings, member, database):
+    url = make_url(settings.database_url).update_query_dict({"application_name": "dropped"})
+    database_url = url.render_as_string(hide_password=False)
+    with TestClient(create_app(rebuild_settings(settings, database_url=database_url))) as worker:
+        worker.get("/health")
+        database.execute(
+            "SELECT pg_terminate_backend(pid, 10000) FROM pg_stat_activity"
+            " WHERE datname = current_database() AND application_name = 'dropped'"
+        )
+        responses = [worker.get("/me", headers=member.headers) for _ in range(2)]
+    assert [response.status_code for response in responses] == [503, 200]
 
 
 def test_private_data_is_not_cacheable(member):

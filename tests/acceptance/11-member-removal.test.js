@@ -143,13 +143,15 @@ describe('the Members screen', () => {
     await pressButton('Send 2 invitations');
 
     expect((await waitForMail(email)).text).toContain(organization.inviteCode);
-    expect(await screen.findByDisplayValue('lee.example.com')).toBeOnTheScreen();
+    expect(
+      await screen.findByDisplayValue('lee.example.com'),
+    ).toBeOnTheScreen();
   });
 
   test('shares the new code after a rotation', async () => {
     const device = await openMembers();
 
-    await pressButton('New code');
+    await pressButton('Replace');
     await pressButton('Replace code');
     await screen.findByText('Invite code changed');
     await pressButton('Share');

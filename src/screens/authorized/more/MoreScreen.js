@@ -34,7 +34,7 @@ import { selectSyncStatus } from '../../../redux/slices/syncSlice';
 import { describeSyncStatus } from './syncStatusText';
 
 const APPEARANCE_OPTIONS = [
-  { value: 'system', label: 'Automatic' },
+  { value: 'system', label: 'System' },
   { value: 'light', label: 'Light' },
   { value: 'dark', label: 'Dark' },
 ];

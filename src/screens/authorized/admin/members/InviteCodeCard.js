@@ -52,7 +52,7 @@ export function InviteCodeCard({ organization: { id, name, inviteCode } }) {
           isCompact
           variant="secondary"
           icon={RefreshCw}
-          label="New code"
+          label="Replace"
           onPress={() => {
             rotation.clearError();
             setIsConfirming(true);
