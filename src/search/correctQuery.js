@@ -1,13 +1,19 @@
 import { getDictionaryWords, getEquivalents, isDrugName } from './dictionary';
-import { selectSimilarWords } from './indexReader';
 import { isOptionalWord, splitWords } from './parseQuery';
-import { isCorrectable, MAX_CORRECTION_COST, rankSpellings } from './spelling';
+import {
+  compareCosts,
+  getMaxEditCount,
+  isCorrectable,
+  MAX_CORRECTION_COST,
+  rankSpellings,
+} from './spelling';
+import { selectSimilarWords, selectWordFrequencies } from './vocabulary';
 
-const MAX_CANDIDATE_COUNT = 4;
+const MAX_CANDIDATE_COUNT = 6;
 const MAX_SUGGESTION_COUNT = 3;
 const MAX_UNKNOWN_WORD_COUNT = 3;
 // A candidate this much further than the best one is not worth offering.
-const MAX_COST_SPREAD = 0.75;
+const MAX_COST_SPREAD = 0.5;
 const MAX_RARE_MATCH_COUNT = 2;
 const MIN_RARE_WORD_LENGTH = 7;
 const COMMON_SPELLING_FACTOR = 3;
@@ -26,40 +32,71 @@ function replaceWords(query, words, replacements) {
   );
 }
 
-/** Returns the spellings of `name` that have matches, the likeliest first. */
-async function findSpellings(database, name, { catalog, countMatches }) {
+/** Ranks the words that start with `prefix` and end with `suffix`. */
+async function rankCandidates(
+  database,
+  name,
+  { prefix = '', suffix = '' },
+  catalog,
+) {
   const toolWords = catalog.toolEntries.flatMap(entry =>
     entry.titleTerms.split(' '),
   );
-  const candidates = [
-    ...(await selectSimilarWords(database, name)),
-    ...[...getDictionaryWords(), ...toolWords].filter(
-      word => word[0] === name[0] || word.endsWith(name.slice(-4)),
-    ),
-  ];
+  const otherWords = [...getDictionaryWords(), ...toolWords].filter(
+    word => word.startsWith(prefix) && word.endsWith(suffix),
+  );
+  const libraryWords = await selectSimilarWords(
+    database,
+    name,
+    `${prefix}*${suffix}`,
+    getMaxEditCount(name),
+  );
+  return rankSpellings(name, [...libraryWords, ...otherWords]);
+}
+
+/** Returns the spellings of `name` that have matches, the likeliest first. */
+async function findSpellings(database, name, { catalog, countMatches }) {
+  // The first letter is rarely wrong, and it narrows the vocabulary the most.
+  let candidates = await rankCandidates(
+    database,
+    name,
+    { prefix: name[0] },
+    catalog,
+  );
+  if (!(candidates[0]?.cost <= MAX_CORRECTION_COST)) {
+    const suffix = name.slice(-3);
+    candidates.push(
+      ...(await rankCandidates(database, name, { suffix }, catalog)),
+    );
+    candidates.sort(compareCosts);
+  }
+  candidates = candidates.slice(0, MAX_CANDIDATE_COUNT);
+  if (candidates.length > 1) {
+    const frequencies = await selectWordFrequencies(
+      database,
+      candidates.map(({ word }) => word),
+    );
+    candidates.sort(
+      (first, second) =>
+        compareCosts(first, second) ||
+        frequencies.get(second.word) - frequencies.get(first.word),
+    );
+  }
   const spellings = [];
-  for (const spelling of rankSpellings(name, candidates).slice(
-    0,
-    MAX_CANDIDATE_COUNT,
-  )) {
-    if (
-      spellings.length > 0 &&
-      spelling.cost > spellings[0].cost + MAX_COST_SPREAD
-    ) {
-      break;
-    }
-    // A longer form of a listed word finds nothing that the word does not.
-    if (!spellings.some(({ word }) => spelling.word.startsWith(word))) {
-      const matchCount = await countMatches(spelling.word);
-      if (matchCount > 0) {
-        spellings.push({ ...spelling, matchCount });
-      }
+  for (const candidate of candidates) {
+    const isNear =
+      spellings.length === 0 ||
+      candidate.cost <= spellings[0].cost + MAX_COST_SPREAD;
+    const isOtherForm = spellings.some(({ word }) =>
+      candidate.word.startsWith(word.slice(0, name.length)),
+    );
+    const matchCount =
+      isNear && !isOtherForm ? await countMatches(candidate.word) : 0;
+    if (matchCount > 0) {
+      spellings.push({ ...candidate, matchCount });
     }
   }
-  return spellings.sort(
-    (first, second) =>
-      first.cost - second.cost || second.matchCount - first.matchCount,
-  );
+  return spellings;
 }
 
 const isKnownTerm = name => isDrugName(name) || getEquivalents(name).length > 0;

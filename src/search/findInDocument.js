@@ -17,6 +17,7 @@ import { buildSnippet } from './snippets';
  */
 export async function findInDocument(database, document, query, openedPage) {
   const { parsedQuery, matches: pages } = await searchWithFallback(
+    database,
     query,
     async parsed => ({
       parsedQuery: parsed,

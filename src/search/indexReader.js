@@ -3,6 +3,8 @@ import { buildAnyExpression, buildMatchExpression } from './matching';
 /** Entries sort by the sum of these, then by BM25. */
 export const TIER_SCORES = { title: 8, phrase: 2, literal: 1, listing: -16 };
 
+const MAX_SCORED_PAGE_COUNT = 1000;
+
 const MATCHING_ENTRIES =
   'entry_text JOIN entries ON entries.id = entry_text.rowid WHERE entry_text MATCH ?';
 const IS_MATCHED_BY =
@@ -23,36 +25,12 @@ export function selectMatchCounts(database, parsedQuery) {
   );
 }
 
-/**
- * Returns `{entryId, recordId, page, tier}` for the best matches.
- *
- * @param {object} filter
- * @param {boolean} filter.isPage Selects PDF pages instead of records.
- * @param {string[]} filter.recordIds
- * @param {number} filter.limit
- */
-export async function selectRankedEntries(
+function selectEntriesByTier(
   database,
-  parsedQuery,
+  expression,
+  tiers,
   { isPage, recordIds, limit },
 ) {
-  if (recordIds.length === 0) {
-    return [];
-  }
-  // A record's tags and code count as its title. A page's subheadings do not.
-  const titleColumns = isPage ? 'title' : '{title keywords}';
-  const tiers = parsedQuery.isTitleOnly
-    ? []
-    : [
-        [
-          TIER_SCORES.title,
-          `${titleColumns} : ${buildMatchExpression(parsedQuery)}`,
-        ],
-        [TIER_SCORES.literal, buildAnyExpression(parsedQuery.literals)],
-        ...(parsedQuery.conjunctions.length > 0
-          ? [[TIER_SCORES.phrase, buildAnyExpression(parsedQuery.phrases)]]
-          : []),
-      ];
   const tierSum = tiers
     .map(([score]) => `${score} * ${IS_MATCHED_BY} + `)
     .join('');
@@ -63,11 +41,57 @@ export async function selectRankedEntries(
        AND page IS ${isPage ? 'NOT NULL' : 'NULL'} AND +record_id IN ${LIST_VALUES}
      ORDER BY tier DESC, bm25(entry_text, 12, ${isPage ? 2 : 6}, 1), page LIMIT ?`,
     [
-      ...tiers.map(([, expression]) => expression),
-      getSearchExpression(parsedQuery),
+      ...tiers.map(([, tierExpression]) => tierExpression),
+      expression,
       JSON.stringify(recordIds),
       limit,
     ],
+  );
+}
+
+/**
+ * Returns `{entryId, recordId, page, tier}` for the best matches.
+ *
+ * @param {object} filter
+ * @param {boolean} filter.isPage Selects PDF pages instead of records.
+ * @param {string[]} filter.recordIds
+ * @param {number} filter.matchCount How many entries of these records match.
+ * @param {number} filter.limit
+ */
+export async function selectRankedEntries(database, parsedQuery, filter) {
+  const expression = getSearchExpression(parsedQuery);
+  if (filter.matchCount === 0) {
+    return [];
+  }
+  if (parsedQuery.isTitleOnly) {
+    return selectEntriesByTier(database, expression, [], filter);
+  }
+  // A record's tags and code count as its title. A page's subheadings do not.
+  const titleExpression = `${filter.isPage ? 'title' : '{title keywords}'} : ${expression}`;
+  const lowerTiers = [
+    [TIER_SCORES.literal, buildAnyExpression(parsedQuery.literals)],
+    ...(parsedQuery.conjunctions.length > 0
+      ? [[TIER_SCORES.phrase, buildAnyExpression(parsedQuery.phrases)]]
+      : []),
+  ];
+  // Scoring is the main cost. Titles outrank everything, so when they fill the
+  // list the other pages need no score.
+  if (filter.isPage && filter.matchCount > MAX_SCORED_PAGE_COUNT) {
+    const entries = await selectEntriesByTier(
+      database,
+      titleExpression,
+      lowerTiers,
+      filter,
+    );
+    if (entries[filter.limit - 1]?.tier >= 0) {
+      return entries;
+    }
+  }
+  return selectEntriesByTier(
+    database,
+    expression,
+    [[TIER_SCORES.title, titleExpression], ...lowerTiers],
+    filter,
   );
 }
 
@@ -97,17 +121,4 @@ export async function selectPageText(database, { id, sha256 }, page) {
     [id, page, sha256],
   );
   return rows[0]?.text ?? null;
-}
-
-/**
- * Returns the words that share the first letter or the ending of `word`. The
- * vocabulary keeps the words of deleted records, so check each for matches.
- */
-export async function selectSimilarWords(database, word) {
-  const [{ words }] = await database.execute(
-    `SELECT group_concat(term, ' ') AS words FROM vocabulary
-     WHERE length(term) >= ? AND (substr(term, 1, 1) = ? OR substr(term, -4) = ?)`,
-    [word.length - 2, word[0], word.slice(-4)],
-  );
-  return words ? words.split(' ') : [];
 }

@@ -5,11 +5,12 @@ import {
   buildHospitalEntry,
 } from './recordEntries';
 import { normalizeText } from './tokenize';
+import { VOCABULARY_WORD_PATTERN } from './vocabulary';
 
 // Indexing returns to the event loop after this much text, about three pages.
 const BATCH_CHARACTER_COUNT = 8000;
+const MERGE_PAGE_COUNT = 100;
 const ENTRY_OVERHEAD_CHARACTER_COUNT = 200;
-const VOCABULARY_TERM_PATTERN = /^[a-z]{3,30}$/;
 
 function yieldToEventLoop() {
   return new Promise(resolve => setTimeout(resolve, 0));
@@ -69,7 +70,7 @@ function buildEntryUpsert(entry, knownTerms) {
       'INSERT OR IGNORE INTO vocabulary SELECT value FROM json_each(?)',
       [
         JSON.stringify(
-          newTerms.filter(term => VOCABULARY_TERM_PATTERN.test(term)),
+          newTerms.filter(term => VOCABULARY_WORD_PATTERN.test(term)),
         ),
       ],
     ],
@@ -105,6 +106,29 @@ async function selectAbsentIds(database, records) {
     [],
   );
   return rows.map(row => row.record_id).filter(id => !currentIds.has(id));
+}
+
+/**
+ * Merges the FTS5 segments that many short transactions leave, since a query
+ * reads every segment. A negative page count starts a full merge, and a step
+ * that changes fewer than two rows found no work.
+ */
+async function mergeSegments(database) {
+  const getChangeCount = async () =>
+    (await database.execute('SELECT total_changes() AS count', []))[0].count;
+  for (let pageCount = -MERGE_PAGE_COUNT; ; pageCount = MERGE_PAGE_COUNT) {
+    const previousCount = await getChangeCount();
+    await database.executeBatch([
+      [
+        `INSERT INTO entry_text (entry_text, rank) VALUES ('merge', ${pageCount})`,
+        [],
+      ],
+    ]);
+    if ((await getChangeCount()) - previousCount < 2) {
+      return;
+    }
+    await yieldToEventLoop();
+  }
 }
 
 /**
@@ -166,6 +190,10 @@ export async function writeChanges(database, changes) {
       'INSERT INTO page_sets (record_id, fingerprint) VALUES (?, ?)',
       [document.id, getPageSetFingerprint(document)],
     ]);
+  }
+  if (changedDocuments.length > 0) {
+    await commitBatch();
+    await mergeSegments(database);
   }
   const removedIds = changes.isFullSync
     ? await selectAbsentIds(database, records)

@@ -109,14 +109,19 @@ function getEquivalentPatterns(name) {
 }
 
 /** `nonrebreather` also finds `non-rebreather`, and a word that extraction split. */
-function getSplitPatterns(name) {
+function getSplits(name) {
   if (!/^[a-z]{4,20}$/.test(name) || isAbbreviation(name)) {
     return [];
   }
-  return Array.from(
-    { length: name.length - 2 },
-    (_, index) => `${name.slice(0, index + 1)} ${name.slice(index + 1)}`,
-  );
+  return Array.from({ length: name.length - 2 }, (_, index) => [
+    name.slice(0, index + 1),
+    name.slice(index + 1),
+  ]);
+}
+
+/** Returns the pieces that the words of `query` can be split into. */
+export function listWordPieces(query) {
+  return splitWords(query).flatMap(word => getSplits(word.name).flat());
 }
 
 function findKnownPhrase(names, startIndex) {
@@ -196,11 +201,17 @@ function getJoinedPhrases(names) {
 
 /**
  * @param {string} query
- * @param {{isAbbreviationPrefix?: boolean}} [options] Treats an abbreviation as
+ * @param {object} options
+ * @param {(piece: string) => boolean} options.isKnownPiece False for a piece
+ *   of a split word that cannot match. Each pattern left out saves index reads.
+ * @param {boolean} [options.isAbbreviationPrefix] Treats an abbreviation as
  *   the start of a word too, as `par` is of `paramedic`.
  * @returns {ParsedQuery | null} Null when `query` has no letter or digit.
  */
-export function parseQuery(query, { isAbbreviationPrefix = false } = {}) {
+export function parseQuery(
+  query,
+  { isKnownPiece, isAbbreviationPrefix = false },
+) {
   const names = splitWords(query).map(word => word.name);
   if (names.length === 0) {
     return null;
@@ -216,7 +227,9 @@ export function parseQuery(query, { isAbbreviationPrefix = false } = {}) {
       ),
       ...getEquivalentPatterns(name),
     ]),
-    splits: getSplitPatterns(name),
+    splits: getSplits(name)
+      .filter(pieces => pieces.every(isKnownPiece))
+      .map(pieces => pieces.join(' ')),
   }));
   const literal = names.join(' ');
   const literals = removeDuplicates([

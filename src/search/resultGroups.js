@@ -126,17 +126,20 @@ export async function buildResultGroups(
   const { parsedQuery, matchers } = found;
   const matches = found.matches.filter(match => isInMode(match.record));
   const pageMatches = matches.filter(match => match.sha256);
+  const pageCount = pageMatches.reduce((sum, match) => sum + match.count, 0);
   const recordMatches = matches.filter(
     match => !match.sha256 && !match.toolEntry,
   );
   const recordEntries = await selectRankedEntries(database, parsedQuery, {
     isPage: false,
     recordIds: recordMatches.map(match => match.recordId),
+    matchCount: recordMatches.length,
     limit: recordMatches.length,
   });
   const pageEntries = await selectRankedEntries(database, parsedQuery, {
     isPage: true,
     recordIds: pageMatches.map(match => match.recordId),
+    matchCount: pageCount,
     limit: limits.page ?? DEFAULT_PAGE_LIMIT,
   });
   const toolEntries = matches
@@ -157,8 +160,7 @@ export async function buildResultGroups(
     limits,
   );
   if (pageEntries.length > 0) {
-    const count = pageMatches.reduce((sum, match) => sum + match.count, 0);
-    groups.push({ type: 'page', count, entries: pageEntries });
+    groups.push({ type: 'page', count: pageCount, entries: pageEntries });
   }
   const storedTexts = await selectEntryTexts(
     database,

@@ -1,8 +1,9 @@
 import { correctQuery, suggestCommonSpellings } from './correctQuery';
 import { selectMatchCounts } from './indexReader';
 import { createQueryMatchers } from './matching';
-import { parseQuery } from './parseQuery';
+import { listWordPieces, parseQuery } from './parseQuery';
 import { buildResultGroups } from './resultGroups';
+import { selectKnownWords, VOCABULARY_WORD_PATTERN } from './vocabulary';
 
 /**
  * @typedef {object} SearchResponse
@@ -56,8 +57,11 @@ async function findMatches(database, parsedQuery, catalog) {
  * Calls `search` with the parsed query. Without a match it tries again with
  * abbreviations as prefixes, since `par` may be the start of `paramedic`.
  */
-export async function searchWithFallback(query, search) {
-  const parsedQuery = parseQuery(query);
+export async function searchWithFallback(database, query, search) {
+  const knownWords = await selectKnownWords(database, listWordPieces(query));
+  const isKnownPiece = piece =>
+    !VOCABULARY_WORD_PATTERN.test(piece) || knownWords.includes(piece);
+  const parsedQuery = parseQuery(query, { isKnownPiece });
   if (!parsedQuery) {
     return { matches: [] };
   }
@@ -65,7 +69,10 @@ export async function searchWithFallback(query, search) {
   if (found.matches.length > 0) {
     return found;
   }
-  const prefixQuery = parseQuery(query, { isAbbreviationPrefix: true });
+  const prefixQuery = parseQuery(query, {
+    isKnownPiece,
+    isAbbreviationPrefix: true,
+  });
   return prefixQuery.phrases[0] === parsedQuery.phrases[0]
     ? found
     : search(prefixQuery);
@@ -89,7 +96,7 @@ export async function searchLibrary(
     if (!searchesByText.has(text)) {
       const search = parsedQuery =>
         findMatches(database, restrictSingleLetter(parsedQuery), catalog);
-      searchesByText.set(text, searchWithFallback(text, search));
+      searchesByText.set(text, searchWithFallback(database, text, search));
     }
     return searchesByText.get(text);
   }

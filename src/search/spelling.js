@@ -40,12 +40,14 @@ function countEdits(word, candidate) {
     : editCount;
 }
 
-function getMaxCost(word) {
+export function getMaxEditCount(word) {
   if (word.length <= 5) {
-    return MAX_CORRECTION_COST;
+    return 1;
   }
-  return word.length <= 8 ? 2.5 : 3.5;
+  return word.length <= 8 ? 2 : 3;
 }
+
+export const compareCosts = (first, second) => first.cost - second.cost;
 
 function getCost(word, soundKey, candidate) {
   const extraLength = candidate.length - word.length;
@@ -79,7 +81,7 @@ export function isCorrectable(word) {
  */
 export function rankSpellings(word, candidates) {
   const soundKey = getSoundKey(word);
-  const maxCost = getMaxCost(word);
+  const maxCost = getMaxEditCount(word) + 0.5;
   const spellings = [];
   for (const candidate of new Set(candidates)) {
     const cost =
@@ -90,6 +92,6 @@ export function rankSpellings(word, candidates) {
   }
   return spellings.sort(
     (first, second) =>
-      first.cost - second.cost || first.word.length - second.word.length,
+      compareCosts(first, second) || first.word.length - second.word.length,
   );
 }

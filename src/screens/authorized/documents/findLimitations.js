@@ -1,30 +1,11 @@
+import { formatPageRanges } from '../../../utils/pageRanges';
+
 const MAX_LISTED_RANGE_COUNT = 4;
 const REASON_TEXT = {
   scanned: 'scanned',
   garbled: 'unreadable text',
   picture: 'pictures',
 };
-
-/** "3–5, 9". `pages` is ascending. */
-function formatPageRanges(pages) {
-  const ranges = [];
-  for (const page of pages) {
-    const lastRange = ranges[ranges.length - 1];
-    if (lastRange?.last === page - 1) {
-      lastRange.last = page;
-    } else {
-      ranges.push({ first: page, last: page });
-    }
-  }
-  const listedText = ranges
-    .slice(0, MAX_LISTED_RANGE_COUNT)
-    .map(({ first, last }) => (first === last ? first : `${first}–${last}`))
-    .join(', ');
-  const otherCount = pages.filter(
-    page => page >= ranges[MAX_LISTED_RANGE_COUNT]?.first,
-  ).length;
-  return otherCount > 0 ? `${listedText} and ${otherCount} more` : listedText;
-}
 
 function formatReasons(unsearchablePages) {
   const reasons = new Set(
@@ -61,5 +42,5 @@ export function describeSkippedPages({ unsearchablePages }) {
   }
   const pages = unsearchablePages.map(({ page }) => page);
   const noun = pages.length === 1 ? 'page' : 'pages';
-  return `Cannot search ${noun} ${formatPageRanges(pages)} (${formatReasons(unsearchablePages)}).`;
+  return `Cannot search ${noun} ${formatPageRanges(pages, MAX_LISTED_RANGE_COUNT)} (${formatReasons(unsearchablePages)}).`;
 }
