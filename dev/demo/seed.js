@@ -1,8 +1,10 @@
 const { randomUUID } = require('node:crypto');
 const { DEMO_NOTICE, getDemoId } = require('./builders');
+const { CARDIAC_MEDICATIONS } = require('./cardiacMedications');
 const { CARDIAC_TRAUMA_PROTOCOLS } = require('./cardiacTraumaProtocols');
 const { CHECKLISTS } = require('./checklists');
 const { EQUIPMENT_GUIDES } = require('./equipment');
+const { GENERAL_MEDICATIONS } = require('./generalMedications');
 const { HOSPITALS } = require('./hospitals');
 const { buildUpload, createHttpClient } = require('./httpClient');
 const {
@@ -16,7 +18,6 @@ const {
   createManualPdf,
 } = require('./manuals');
 const { MEDICAL_PROTOCOLS } = require('./medicalProtocols');
-const { MEDICATIONS } = require('./medications');
 const { PROCEDURES } = require('./procedures');
 const { SOPS } = require('./sops');
 
@@ -25,7 +26,8 @@ const HTTP_CONFLICT = 409;
 
 // Medications precede the protocols that link to them.
 const CONTENT_ITEMS = [
-  ...MEDICATIONS,
+  ...CARDIAC_MEDICATIONS,
+  ...GENERAL_MEDICATIONS,
   ...PROCEDURES,
   ...CHECKLISTS,
   ...EQUIPMENT_GUIDES,

@@ -7,6 +7,13 @@ const COMPARISON_PATTERN = /^ {0,3}>[ \t]*(=|[-.]?\d)/;
 // marked's own rule".
 const rejectMatch = () => undefined;
 
+const countCells = line =>
+  line
+    .replace(/\\\|/g, '')
+    .trim()
+    .replace(/^\||\|$/g, '')
+    .split('|').length;
+
 /**
  * Standard Markdown drops characters that carry clinical meaning: `2*3 or 4*5`
  * would read "23 or 45", and `>90` would read "90". These rules keep them.
@@ -22,6 +29,14 @@ const clinicalMarked = new Marked({
     tag: rejectMatch,
     url: rejectMatch,
     blockquote: source => (COMPARISON_PATTERN.test(source) ? undefined : false),
+    table(source) {
+      const token = Tokenizer.prototype.table.call(this, source);
+      // marked discards the cells of a row that has more than the header.
+      const hasExtraCells = token?.raw
+        .split('\n')
+        .some(line => countCells(line) > token.header.length);
+      return hasExtraCells ? undefined : token;
+    },
     emStrong(source, maskedSource, previousCharacter = '') {
       const token = Tokenizer.prototype.emStrong.call(
         this,

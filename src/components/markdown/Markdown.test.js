@@ -58,6 +58,23 @@ test('draws every cell of a table', () => {
   expect(listTexts()).toEqual(['Gas', 'Alarm', 'O₂', '<19.5%']);
 });
 
+test('keeps a table cell that has no column', () => {
+  render(
+    <Markdown
+      source={'| Drug | Dose |\n|---|---|\n| Atropine | 1 mg | max 3 mg |'}
+    />,
+  );
+  expect(screen.getByText(/max 3 mg/)).toBeOnTheScreen();
+});
+
+test('labels each value of a table that is too wide for its frame', () => {
+  render(<Markdown source={'| Gas | Alarm |\n|---|---|\n| O₂ | <19.5% |'} />);
+  fireEvent(screen.getByText('Gas'), 'layout', {
+    nativeEvent: { layout: { width: 100 } },
+  });
+  expect(listTexts()).toEqual(['Gas', 'O₂', 'Alarm', '<19.5%']);
+});
+
 test('places children between the text and its closing warnings', () => {
   render(
     <Markdown source={'Give:\n\n> Watch breathing'}>

@@ -1,9 +1,5 @@
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, spacing } from '../../styles';
 import { InlineText } from './InlineText';
@@ -28,10 +24,79 @@ function getColumnWidth(cells, fontScale) {
   );
 }
 
-/** Draws a table token. Columns share the width, and scroll sideways when they do not fit. */
+function GridRows({ rows, columnWidths }) {
+  const { colors } = useTheme();
+  return (
+    <View role="table">
+      {rows.map((cells, rowIndex) => (
+        <View
+          key={rowIndex}
+          role="row"
+          style={[
+            styles.gridRow,
+            rowIndex === 0
+              ? { backgroundColor: colors.inset }
+              : [styles.separated, { borderTopColor: colors.divider }],
+          ]}
+        >
+          {cells.map((cell, columnIndex) => (
+            <View
+              key={columnIndex}
+              role={cell.header ? 'columnheader' : 'cell'}
+              style={[styles.cell, { flex: columnWidths[columnIndex] }]}
+            >
+              <InlineText
+                variant="secondary"
+                tokens={cell.tokens}
+                isBold={cell.header}
+                style={cell.align && { textAlign: cell.align }}
+              />
+            </View>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+function StackedRows({ token: { header, rows } }) {
+  const { colors } = useTheme();
+  return rows.map((cells, rowIndex) => (
+    <View
+      key={rowIndex}
+      style={[
+        styles.cell,
+        rowIndex > 0 && [styles.separated, { borderTopColor: colors.divider }],
+      ]}
+    >
+      {cells.map((cell, columnIndex) => (
+        <View key={columnIndex} style={styles.stackedCell}>
+          <InlineText
+            variant="secondary"
+            color="textMuted"
+            tokens={header[columnIndex].tokens}
+            style={styles.stackedLabel}
+          />
+          <InlineText
+            variant="secondary"
+            tokens={cell.tokens}
+            isBold={columnIndex === 0}
+            style={styles.stackedValue}
+          />
+        </View>
+      ))}
+    </View>
+  ));
+}
+
+/**
+ * Draws a table token. When its columns do not fit, each row becomes a list of
+ * labelled values: scrolling sideways could cut "100" to "10" at the edge.
+ */
 export function MarkdownTable({ token }) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const [frameWidth, setFrameWidth] = useState(Infinity);
   const rows = [token.header, ...token.rows];
   const columnWidths = token.header.map((_, index) =>
     getColumnWidth(
@@ -39,50 +104,33 @@ export function MarkdownTable({ token }) {
       fontScale,
     ),
   );
+  const isStacked =
+    token.rows.length > 0 &&
+    columnWidths.reduce((sum, width) => sum + width) > frameWidth;
   return (
-    <ScrollView
-      horizontal
-      persistentScrollbar
+    <View
       style={[styles.frame, { borderColor: colors.divider }]}
-      contentContainerStyle={styles.content}
+      onLayout={event => setFrameWidth(event.nativeEvent.layout.width)}
     >
-      <View role="table" style={styles.content}>
-        {rows.map((cells, rowIndex) => (
-          <View
-            key={rowIndex}
-            role="row"
-            style={[
-              styles.row,
-              rowIndex === 0
-                ? { backgroundColor: colors.inset }
-                : [styles.bodyRow, { borderTopColor: colors.divider }],
-            ]}
-          >
-            {cells.map((cell, columnIndex) => (
-              <View
-                key={columnIndex}
-                role={cell.header ? 'columnheader' : 'cell'}
-                style={[styles.cell, { width: columnWidths[columnIndex] }]}
-              >
-                <InlineText
-                  variant="secondary"
-                  tokens={cell.tokens}
-                  isBold={cell.header}
-                  style={cell.align && { textAlign: cell.align }}
-                />
-              </View>
-            ))}
-          </View>
-        ))}
-      </View>
-    </ScrollView>
+      {isStacked ? (
+        <StackedRows token={token} />
+      ) : (
+        <GridRows rows={rows} columnWidths={columnWidths} />
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flexGrow: 0, borderWidth: 1, borderRadius: radius.chip },
-  content: { flexGrow: 1 },
-  row: { flexDirection: 'row' },
-  bodyRow: { borderTopWidth: 1 },
-  cell: { flexGrow: 1, padding: spacing.sm },
+  frame: { borderWidth: 1, borderRadius: radius.chip, overflow: 'hidden' },
+  gridRow: { flexDirection: 'row' },
+  separated: { borderTopWidth: 1 },
+  cell: { padding: spacing.sm, gap: 2 },
+  stackedCell: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: spacing.sm,
+  },
+  stackedLabel: { minWidth: '28%' },
+  stackedValue: { flexShrink: 1 },
 });

@@ -5,6 +5,7 @@ import { useServices } from '../../../hooks/useServices';
 
 // The reader is usually in a moving vehicle.
 const REFRESH_INTERVAL_MS = 30_000;
+const MAX_POSITION_AGE_MS = 120_000;
 
 /**
  * Follows the device's position while the screen is focused, without prompting.
@@ -20,6 +21,11 @@ export function useDevicePosition() {
   const updatePosition = useCallback(
     async (readPermission = () => location.getPermission()) => {
       const requestId = ++latestRequestId.current;
+      setPosition(previous =>
+        Date.now() - previous?.receivedAt > MAX_POSITION_AGE_MS
+          ? null
+          : previous,
+      );
       const nextPermission = await readPermission().catch(() => 'denied');
       setPermission(nextPermission);
       const nextPosition =
@@ -27,7 +33,9 @@ export function useDevicePosition() {
           ? await location.getPosition().catch(() => null)
           : null;
       if (requestId === latestRequestId.current) {
-        setPosition(nextPosition);
+        setPosition(
+          nextPosition && { ...nextPosition, receivedAt: Date.now() },
+        );
       }
     },
     [location],

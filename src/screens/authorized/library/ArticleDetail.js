@@ -6,7 +6,7 @@ import { getContentType } from '../../../utils/contentTypes';
 import { listAttachments, listSections } from './body/sections';
 import { ATTACHMENTS_ANCHOR_ID, SectionsBody } from './body/SectionsBody';
 import {
-  ContentAdminRows,
+  ContentHistoryRows,
   ContentNotices,
   ContentScreen,
 } from './ContentScreen';
@@ -66,7 +66,7 @@ export function ArticleDetail({ item }) {
             message="An admin has not added any text or PDF."
           />
         )}
-        <ContentAdminRows item={item} />
+        <ContentHistoryRows item={item} />
       </View>
     </ContentScreen>
   );

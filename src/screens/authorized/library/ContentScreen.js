@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import FileDiff from 'lucide-react-native/icons/file-diff';
 import History from 'lucide-react-native/icons/history';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useSelector } from 'react-redux';
@@ -61,12 +62,20 @@ export function ContentNotices({ item }) {
   );
 }
 
-/** The admin's rows after the item's body. */
-export function ContentAdminRows({ item }) {
+/** Leads to the item's last change and, for admins, to all of its versions. */
+export function ContentHistoryRows({ item }) {
   const navigation = useNavigation();
   const isAdmin = useSelector(selectIsAdmin);
   return (
     <RowGroup>
+      {item.change?.previous && (
+        <ListRow
+          icon={FileDiff}
+          title="What changed"
+          subtitle={`In version ${item.change.version}`}
+          onPress={() => navigation.navigate('WhatChanged', { id: item.id })}
+        />
+      )}
       {isAdmin && (
         <ListRow
           icon={History}

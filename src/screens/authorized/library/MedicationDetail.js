@@ -13,7 +13,7 @@ import { joinDetails } from '../../../utils/text';
 import { MedicationBody } from './body/MedicationBody';
 import { SectionsBody } from './body/SectionsBody';
 import {
-  ContentAdminRows,
+  ContentHistoryRows,
   ContentNotices,
   ContentScreen,
   formatVersion,
@@ -95,7 +95,7 @@ export function MedicationDetail({ item }) {
           />
         ))}
       </RowGroup>
-      <ContentAdminRows item={item} />
+      <ContentHistoryRows item={item} />
       <ThemedText variant="secondary" color="textMuted" style={styles.version}>
         {formatVersion(item)}
       </ThemedText>

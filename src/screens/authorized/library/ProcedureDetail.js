@@ -14,7 +14,7 @@ import { SectionsBody } from './body/SectionsBody';
 import { StepCard } from './body/StepCard';
 import { ContentBody } from './ContentBody';
 import {
-  ContentAdminRows,
+  ContentHistoryRows,
   ContentNotices,
   ContentScreen,
 } from './ContentScreen';
@@ -111,7 +111,7 @@ export function ProcedureDetail({ item }) {
       ) : (
         <ContentBody item={item} />
       )}
-      <ContentAdminRows item={item} />
+      <ContentHistoryRows item={item} />
     </ContentScreen>
   );
 }

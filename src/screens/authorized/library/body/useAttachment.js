@@ -2,18 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import { useSelector } from 'react-redux';
 import { useCachedFile } from '../../../../hooks/useCachedFile';
 import { selectDocument } from '../../../../redux/slices/librarySlice';
+import { formatPages } from '../../../../utils/pageRanges';
 import { formatCount } from '../../../../utils/text';
 
-function formatPages(document, range, isRangeValid) {
+function describePages(document, range, isRangeValid) {
   if (!range) {
     return document?.pageCount && formatCount(document.pageCount, 'page');
   }
-  if (!isRangeValid) {
-    return 'Pages differ in this edition';
-  }
-  return range.firstPage === range.lastPage
-    ? `Page ${range.firstPage}`
-    : `Pages ${range.firstPage}–${range.lastPage}`;
+  return isRangeValid
+    ? formatPages(range).replace('page', 'Page')
+    : 'Pages differ in this edition';
 }
 
 /**
@@ -31,7 +29,7 @@ export function useAttachment({ documentId, range }) {
     document,
     file,
     page,
-    pagesText: formatPages(document, range, isRangeValid),
+    pagesText: describePages(document, range, isRangeValid),
     openViewer: () =>
       navigation.navigate('DocumentViewer', { documentId, page }),
   };

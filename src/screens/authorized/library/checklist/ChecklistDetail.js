@@ -35,7 +35,7 @@ import { formatRecentTime } from '../../../../utils/dates';
 import { formatCount, joinDetails } from '../../../../utils/text';
 import { SectionsBody } from '../body/SectionsBody';
 import {
-  ContentAdminRows,
+  ContentHistoryRows,
   ContentNotices,
   ContentScreen,
   formatVersion,
@@ -207,7 +207,7 @@ export function ChecklistDetail({ item: checklist }) {
           <>
             <SectionsBody item={checklist} />
             <PastRunsRow checklistId={checklistId} />
-            <ContentAdminRows item={checklist} />
+            <ContentHistoryRows item={checklist} />
           </>
         }
       />
