@@ -5,7 +5,7 @@ import { fonts } from '../../styles';
 import { getLinkedItemId } from '../../utils/markdown';
 import { ThemedText } from '../ThemedText';
 
-function getFontFamily({ isBold, isItalic }) {
+function getEmphasisFont({ isBold, isItalic }) {
   if (isItalic) {
     return isBold ? fonts.boldItalic : fonts.italic;
   }
@@ -44,7 +44,10 @@ function renderTokens(tokens, emphasis) {
         [token.type === 'em' ? 'isItalic' : 'isBold']: true,
       };
       return (
-        <Text key={index} style={{ fontFamily: getFontFamily(innerEmphasis) }}>
+        <Text
+          key={index}
+          style={{ fontFamily: getEmphasisFont(innerEmphasis) }}
+        >
           {renderTokens(token.tokens, innerEmphasis)}
         </Text>
       );
@@ -61,7 +64,7 @@ function renderTokens(tokens, emphasis) {
 export function InlineText({ tokens, isBold = false, style, ...textProps }) {
   return (
     <ThemedText
-      style={[style, { fontFamily: getFontFamily({ isBold }) }]}
+      style={[style, { fontFamily: getEmphasisFont({ isBold }) }]}
       {...textProps}
     >
       {renderTokens(tokens, { isBold })}
