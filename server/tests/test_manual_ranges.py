@@ -36,6 +36,8 @@ def match(directory: Path, new_pages: list[Page], first: int, last: int) -> tupl
         ("Bradycardia (ACAR-02)", ("Bradycardia", "ACAR-02")),
         ("Policy 204 Background Checks Rev: 2/18", ("Background Checks", "204")),
         ("SUBJECT: Chest Pain Date: 07/01/2027", ("Chest Pain", None)),
+        ("Airway Obstruction (101)", ("Airway Obstruction", "101")),
+        ("Trauma Guidelines 705.01", ("Trauma Guidelines", "705.01")),
         ("Page 2 of 3", ("", None)),
         ("Suspected COVID-19", ("Suspected COVID-19", None)),
         ("12 Lead ECG", ("12 Lead ECG", None)),
@@ -59,6 +61,13 @@ def test_shares_a_page_between_sections_that_run_on(tmp_path: Path) -> None:
     ranges = propose(tmp_path, Page("Driving"), Page(lower_title="Backing"), Page(), Page("Rehab"))
 
     assert ranges == [("Driving", 1, 2), ("Backing", 2, 3), ("Rehab", 4, 4)]
+
+
+def test_ignores_a_subheading_that_recurs_in_every_section(tmp_path: Path) -> None:
+    titles = ["Driving", "Backing", "Rehab", "Mayday"]
+    pages = [page for title in titles for page in (Page(title), Page(lower_title="Notes"))]
+
+    assert [title for title, _, _ in propose(tmp_path, *pages)] == titles
 
 
 def test_marks_the_sections_after_a_pediatric_divider(tmp_path: Path) -> None:

@@ -1,8 +1,8 @@
-/** "page 3" or "pages 3–5". */
+/** "Page 3" or "Pages 3–5". */
 export function formatPages({ firstPage, lastPage }) {
   return firstPage === lastPage
-    ? `page ${firstPage}`
-    : `pages ${firstPage}–${lastPage}`;
+    ? `Page ${firstPage}`
+    : `Pages ${firstPage}–${lastPage}`;
 }
 
 /** "3–5, 9", or with `maxRangeCount` 1, "3–5 and 1 more". `pages` is ascending. */

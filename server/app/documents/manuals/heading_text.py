@@ -18,10 +18,12 @@ LABELED_CODE = re.compile(
     re.I,
 )
 PREFIXED_CODE = r"[A-Z]{1,5}[- ]?\d{1,4}(?:\.\d+)?[A-Z]?"
-# Without a label, a code counts only alone, in parentheses or before a title: "COVID-19" is a word.
+NUMERIC_CODE = r"\d{3,5}(?:\.\d+)?[A-Z]?"
+DISTINCTIVE_CODE = r"[A-Z]{1,4}(?:-[A-Z]{1,2})?-\d{1,4}[A-Z]?|\d{3,5}\.\d+"
+# Without a label, a code stands alone, in parentheses, or at an end of the line.
 UNLABELED_CODE = re.compile(
-    rf"^({PREFIXED_CODE}|\d{{3,5}}(?:\.\d+)?[A-Z]?)$|\(({PREFIXED_CODE})\)+"
-    r"|\b([A-Z]{1,4}-\d{1,4}[A-Z]?)\)?$|^([A-Z]{1,4}-\d{1,4}[A-Z]?|\d{3,5}\.\d+|\d{4})\b(?=\W+[A-Z])"
+    rf"^({PREFIXED_CODE}|{NUMERIC_CODE})$|\(({PREFIXED_CODE}|{NUMERIC_CODE})\)+"
+    rf"|\b({DISTINCTIVE_CODE})\)?$|^({DISTINCTIVE_CODE}|\d{{4}})\b(?=\W+[A-Z])"
 )
 TITLE_WORD = re.compile(r"[^\W\d_]{3,}")
 

@@ -3,6 +3,7 @@
 import re
 from collections import Counter, defaultdict
 from dataclasses import dataclass, replace
+from itertools import pairwise
 
 from app.documents.manuals.heading_text import (
     PAGE_COUNTER,
@@ -21,8 +22,12 @@ MAX_CODE_LINE_WORD_COUNT = 12
 MAX_DIVIDER_WORD_COUNT = 30
 MIN_RUNNING_HEADER_PAGE_RATIO = 0.4
 MIN_RUNNING_HEADER_PAGE_COUNT = 4
+# Higher, because many pages cite the code of a general protocol.
+MIN_RUNNING_CODE_PAGE_RATIO = 0.8
 # A line above this many different codes names a chapter or a publisher, not one protocol.
 MIN_CHAPTER_HEADER_CODE_COUNT = 3
+# A line that comes and goes this often, such as "Special considerations", is a subheading.
+MIN_SUBHEADING_RUN_COUNT = 4
 CODE_LIKE_WORD = re.compile(r"\b(?:[A-Z]+-)?\d{3,}[\w.-]*\b")
 CAPTION_START = re.compile(r"(?:table|figure|fig\.)\s*\d", re.I)
 BODY_TEXT_START = re.compile(r"[•❖➢▪■●○*]|[a-z]{2}|(?:\d{1,2}|[A-Z]|[IVX]+)[.)]\s")
@@ -56,8 +61,10 @@ class ManualPages:
         body_sizes.pop(0, None)
         self.body_font_size = max(body_sizes, key=body_sizes.__getitem__, default=0)
 
-        self.page_count_by_key = Counter(
-            key for lines in self.lines.values() for key in {line.key for line in lines}
+        keys_by_page = [{line.key for line in lines} for lines in self.lines.values()]
+        self.page_count_by_key = Counter(key for keys in keys_by_page for key in keys)
+        self.run_count_by_key = Counter(
+            key for previous, keys in pairwise([set(), *keys_by_page]) for key in keys - previous
         )
         self.running_codes = self._find_running_codes()
         self.codes_by_key: defaultdict[str, set[str]] = defaultdict(set)
@@ -92,7 +99,9 @@ class ManualPages:
         headings = [
             self._join_title_lines(page, line)
             for line in self.lines[page]
-            if line.layout.font_size >= min_font_size and self._may_be_title(line)
+            if line.layout.font_size >= min_font_size
+            and self._may_be_title(line)
+            and not self._is_subheading(line)
         ]
         return list(dict.fromkeys(headings))
 
@@ -128,7 +137,10 @@ class ManualPages:
         page_counts = Counter(
             word for text in self.pdf.page_texts for word in set(CODE_LIKE_WORD.findall(text))
         )
-        return {word for word, page_count in page_counts.items() if self._is_running(page_count)}
+        min_count = max(
+            MIN_RUNNING_HEADER_PAGE_COUNT, MIN_RUNNING_CODE_PAGE_RATIO * self.pdf.page_count
+        )
+        return {word for word, page_count in page_counts.items() if page_count >= min_count}
 
     def _is_running(self, page_count: int) -> bool:
         return page_count >= max(
@@ -137,6 +149,9 @@ class ManualPages:
 
     def _is_chapter_header(self, line: Line) -> bool:
         return len(self.codes_by_key.get(line.key, ())) >= MIN_CHAPTER_HEADER_CODE_COUNT
+
+    def _is_subheading(self, line: Line) -> bool:
+        return self.run_count_by_key[line.key] >= MIN_SUBHEADING_RUN_COUNT
 
     def _is_prominent(self, line: Line) -> bool:
         return line.layout.is_bold or line.text.starts_with_code or self._is_large(line)
@@ -156,7 +171,10 @@ class ManualPages:
     def _rank_title(self, line: Line, code_top: float) -> tuple[object, ...]:
         return (
             line.text.has_title_label,
-            self._is_prominent(line) and not self._is_chapter_header(line),
+            self._is_prominent(line)
+            and not (self._is_chapter_header(line) or self._is_subheading(line)),
+            # "Bradycardia (106)" is a title even above a larger subheading.
+            f"({line.text.code})" in line.layout.text,
             line.layout.font_size,
             line.layout.is_bold,
             -abs(line.layout.top_ratio - code_top),
@@ -169,7 +187,11 @@ class ManualPages:
             for line in self.get_header_lines(page)
             if line.text.code
             and line.text.code not in self.running_codes
-            and (not line.text.title or self._is_prominent(line))
+            and (
+                not line.text.title
+                or self._is_prominent(line)
+                or self._is_running(self.page_count_by_key[line.key])
+            )
             and len(line.text.title.split()) <= MAX_CODE_LINE_WORD_COUNT
             and not BODY_TEXT_START.match(line.layout.text)
         ]

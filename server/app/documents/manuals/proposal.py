@@ -65,7 +65,13 @@ def _drop_front_matter(pages: ManualPages, starts: list[SectionStart]) -> list[S
 
 def _qualify_title(pages: ManualPages, start: SectionStart) -> str:
     """Mark a pediatric section, whose title is often the same as that of the adult one."""
-    headers = [line for line in pages.get_header_lines(start.page) if pages.is_repeated(line)]
+    # Below the title, "Pediatric" heads one column of a protocol for all ages.
+    heading = pages.find_heading(start.page)
+    headers = [
+        line
+        for line in pages.get_header_lines(start.page)
+        if heading and line.layout.top_ratio < heading.top_ratio and pages.is_repeated(line)
+    ]
     context = " ".join([start.category or "", *(line.text.title for line in headers)])
     is_pediatric = PEDIATRIC.search(context) and not ADULT.search(f"{context} {start.title}")
     if (

@@ -1,5 +1,7 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Maximize from 'lucide-react-native/icons/maximize-2';
+import Minimize from 'lucide-react-native/icons/minimize-2';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { IconButton, ThemedText } from '../../../../components';
@@ -8,15 +10,17 @@ import { useServices } from '../../../../hooks/useServices';
 import { useTheme } from '../../../../hooks/useTheme';
 import { radius, spacing } from '../../../../styles';
 
-const PREVIEW_HEIGHT = 240;
+const CROPPED_HEIGHT = 200;
+const LETTER_ASPECT_RATIO = 8.5 / 11;
 
-/** One page of the cached `document`, with buttons that turn the page. */
+/** One page of the cached `document`, cropped to its heading until it is expanded. */
 export function PagePreview({ document, page, onChangePage }) {
   const { PdfView } = useServices();
   const { colors } = useTheme();
   const file = useCachedFile(document.id);
   const pdfRef = useRef(null);
   const [hasFailed, setHasFailed] = useState(false);
+  const [isExpanded, setIsExpanded] = useState(false);
   const isReady = file.sha256 === document.sha256 && !hasFailed;
 
   useEffect(() => {
@@ -25,7 +29,13 @@ export function PagePreview({ document, page, onChangePage }) {
 
   return (
     <View>
-      <View style={[styles.frame, { backgroundColor: colors.viewerPage }]}>
+      <View
+        style={[
+          styles.frame,
+          !isExpanded && styles.cropped,
+          { backgroundColor: colors.viewerPage, borderColor: colors.divider },
+        ]}
+      >
         {isReady ? (
           <PdfView
             ref={pdfRef}
@@ -33,7 +43,7 @@ export function PagePreview({ document, page, onChangePage }) {
             initialPage={page}
             isSinglePage
             onError={() => setHasFailed(true)}
-            style={styles.fill}
+            style={styles.page}
           />
         ) : (
           <ThemedText variant="secondary" style={styles.message}>
@@ -50,7 +60,11 @@ export function PagePreview({ document, page, onChangePage }) {
           disabled={page <= 1}
           onPress={() => onChangePage(page - 1)}
         />
-        <ThemedText variant="secondaryBold" aria-live="polite">
+        <ThemedText
+          variant="secondaryBold"
+          aria-live="polite"
+          style={styles.pageNumber}
+        >
           Page {page} of {document.pageCount}
         </ThemedText>
         <IconButton
@@ -59,23 +73,29 @@ export function PagePreview({ document, page, onChangePage }) {
           disabled={page >= document.pageCount}
           onPress={() => onChangePage(page + 1)}
         />
+        <IconButton
+          icon={isExpanded ? Minimize : Maximize}
+          label={
+            isExpanded ? 'Show the top of the page' : 'Show the whole page'
+          }
+          onPress={() => setIsExpanded(!isExpanded)}
+        />
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // The native view would otherwise take the drag that scrolls the sheet.
   frame: {
-    height: PREVIEW_HEIGHT,
-    justifyContent: 'center',
     overflow: 'hidden',
+    pointerEvents: 'none',
+    borderWidth: 1,
     borderRadius: radius.control,
   },
-  fill: { flex: 1 },
+  cropped: { height: CROPPED_HEIGHT },
+  page: { width: '100%', aspectRatio: LETTER_ASPECT_RATIO },
   message: { padding: spacing.lg, textAlign: 'center' },
-  pager: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-  },
+  pager: { flexDirection: 'row', alignItems: 'center' },
+  pageNumber: { flex: 1, textAlign: 'center' },
 });

@@ -31,7 +31,7 @@ export function RangeMatchSheet({ replacement, row, onDecide, onClose }) {
     >
       <PageRangeEditor range={range} />
       <FieldMessage
-        hint={`In the current edition: ${formatPages(row.currentPages)}.`}
+        hint={`${formatPages(row.currentPages)} in the current edition.`}
       />
     </BottomSheet>
   );

@@ -36,13 +36,10 @@ const ERROR_TEXTS = {
 
 function describeMove({ referenceCode, currentPages, pages }) {
   const previousText = formatPages(currentPages);
-  if (!pages) {
-    return joinDetails(referenceCode, `was ${previousText}`);
-  }
-  const text = formatPages(pages);
+  const text = pages ? formatPages(pages) : 'No pages';
   return joinDetails(
+    text === previousText ? text : `${text}, was ${previousText.toLowerCase()}`,
     referenceCode,
-    text === previousText ? `still ${text}` : `${text}, was ${previousText}`,
   );
 }
 
