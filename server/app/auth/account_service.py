@@ -10,7 +10,7 @@ from app.auth.service import lock_user_with_password, revoke_sign_ins
 from app.errors import ApiError
 from app.organizations.changes import begin_change
 from app.organizations.member_service import find_active_member, leave_organization
-from app.organizations.models import Member
+from app.organizations.models import Member, MemberStatus
 from app.settings import Settings
 
 DELETED_ACCOUNT_NAME = "Former member"
@@ -67,10 +67,11 @@ async def delete_account(session: AsyncSession, user: User, *, deletes_organizat
     """Delete the user with their pins and tokens, and anonymize their memberships."""
     if member := await find_active_member(session, user.id):
         await leave_organization(session, member, deletes_organization=deletes_organization)
+    await revoke_sign_ins(session, SignIn.user_id == user.id)
+    # This waits for a concurrent join, so the update that follows covers that membership too.
+    await session.execute(delete(User).where(User.id == user.id))
     await session.execute(
         update(Member)
         .where(Member.user_id == user.id)
-        .values(display_name=DELETED_ACCOUNT_NAME, email="")
+        .values(display_name=DELETED_ACCOUNT_NAME, email="", status=MemberStatus.REMOVED)
     )
-    await revoke_sign_ins(session, SignIn.user_id == user.id)
-    await session.execute(delete(User).where(User.id == user.id))
