@@ -51,4 +51,5 @@ test('dragging a pin after a long press saves the new order', async ({
   await page.mouse.up();
 
   await expect.poll(fetchPinTitles).toEqual(['Stroke', 'Burns', 'Seizure']);
+  await expect(page.getByRole('dialog')).toBeHidden();
 });

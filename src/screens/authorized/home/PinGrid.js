@@ -20,11 +20,9 @@ import {
 import { useServices } from '../../../hooks/useServices';
 import { removePin, reorderPins } from '../../../redux/pinThunks';
 import { sizes, spacing } from '../../../styles';
-import { PinTile, REMOVED_TARGET } from './PinTile';
+import { DRAG_DELAY_MS, PinTile, REMOVED_TARGET } from './PinTile';
 import { useTargetResolver } from './useTargetResolver';
 
-// Longer than the library's 200 ms, which a gloved tap can exceed.
-const DRAG_DELAY_MS = 450;
 const MIN_TILE_WIDTH = 160;
 
 const MOVE_EARLIER = {

@@ -5,6 +5,12 @@ import { IconButton, Tile } from '../../../components';
 import { useTheme } from '../../../hooks/useTheme';
 import { spacing } from '../../../styles';
 
+// Longer than the drag library's 200 ms, which a gloved tap can exceed.
+export const DRAG_DELAY_MS = 450;
+
+// With a long-press handler, the release that ends a drag is not also a press.
+const ignoreLongPress = () => {};
+
 export const REMOVED_TARGET = {
   icon: FileX,
   tone: 'neutral',
@@ -20,6 +26,8 @@ export function PinTile({ target, actions, isEditing, onPress, onAction }) {
     <View>
       <Tile
         {...{ icon, tone, title, subtitle, onPress }}
+        delayLongPress={DRAG_DELAY_MS}
+        onLongPress={ignoreLongPress}
         aria-label={`${title}, ${subtitle}`}
         accessibilityActions={actions.map(({ value, label }) => ({
           name: value,

@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import { ChangeNotice } from '../../../components/changes/ChangeNotice';
 import { PinButton } from '../../../components/pins/PinButton';
+import { selectChangeBadge } from '../../../redux/slices/seenChangesSlice';
 import { selectIsAdmin } from '../../../redux/slices/sessionSlice';
 import { getContentType } from '../../../utils/contentTypes';
 import { formatDate } from '../../../utils/dates';
@@ -66,9 +67,12 @@ export function ContentNotices({ item }) {
 export function ContentHistoryRows({ item }) {
   const navigation = useNavigation();
   const isAdmin = useSelector(selectIsAdmin);
+  const hasChangeNotice = useSelector(state =>
+    Boolean(selectChangeBadge(state, item)),
+  );
   return (
     <RowGroup>
-      {item.change?.previous && (
+      {item.change?.previous && !hasChangeNotice && (
         <ListRow
           icon={FileDiff}
           title="What changed"
