@@ -1,5 +1,5 @@
 import { getDictionaryWords, getEquivalents, isDrugName } from './dictionary';
-import { isOptionalWord, splitWords } from './parseQuery';
+import { isSingleLetter, isStopWord, splitWords } from './queryWords';
 import {
   compareCosts,
   getMaxEditCount,
@@ -163,7 +163,14 @@ export async function suggestCommonSpellings(
  */
 export async function correctQuery(database, query, context) {
   const hasMatches = async text => (await context.countMatches(text)) > 0;
-  const words = splitWords(query).filter(word => !isOptionalWord(word.name));
+  const words = splitWords(query).filter(word => !isStopWord(word.name));
+  // One letter is usually the start of the next word, so the results stay, with a notice.
+  if (words.length > 1 && isSingleLetter(words[words.length - 1].name)) {
+    const [shorterQuery] = getShorterQueries(query, words);
+    if (await hasMatches(shorterQuery)) {
+      return { correctedQuery: shorterQuery, suggestions: [] };
+    }
+  }
   const unknownWords =
     words.length === 1
       ? words

@@ -64,6 +64,12 @@ test("treats the name of the agency's own medication as a drug", async () => {
   });
 });
 
+test('says so when it leaves out a final letter', async () => {
+  expect(
+    (await searchText('vitamin B, 1 mg/kg', 'vitamin k')).correctedQuery,
+  ).toBe('vitamin');
+});
+
 test('leaves a word that has a match as typed', async () => {
   expect(
     (await searchText('breech and breach', 'breech')).correctedQuery,

@@ -1,10 +1,14 @@
+import { completePhrase } from './dictionary';
 import {
-  completePhrase,
-  getEquivalents,
-  isAbbreviation,
-  isDrugName,
-} from './dictionary';
-import { tokenize } from './tokenize';
+  getEquivalentPatterns,
+  getMinPrefixLength,
+  getSingular,
+  getSplits,
+  getTypedPatterns,
+  isSingleLetter,
+  isStopWord,
+  splitWords,
+} from './queryWords';
 
 /**
  * A pattern is a run of adjacent terms, joined by spaces. A term that ends in
@@ -17,112 +21,10 @@ import { tokenize } from './tokenize';
  *   a list of required concepts, and a concept is a list of alternative patterns.
  */
 
-export const MAX_QUERY_LENGTH = 100;
-const MAX_TERM_COUNT = 12;
 const MAX_PHRASE_COUNT = 16;
 const MAX_NAME_WORD_COUNT = 6;
-const MIN_EQUIVALENT_PREFIX_LENGTH = 5;
-const STOP_WORDS = new Set(
-  'an and at by do for from how in is of on or the to what when with'.split(
-    ' ',
-  ),
-);
-const UNITS = new Set('g j kg l lb mcg meq mg ml mm'.split(' '));
 
-const isNumber = term => /^\d/.test(term);
-const isShort = term => term.length <= 2 || isNumber(term);
 const removeDuplicates = values => [...new Set(values)];
-
-/** Groups terms into words. `SpO2`, `M-12`, `1:10,000` and `5 mg` are one word each. */
-export function splitWords(query) {
-  const text = query.slice(0, MAX_QUERY_LENGTH);
-  const words = [];
-  tokenize(text, MAX_TERM_COUNT).forEach((token, index, tokens) => {
-    const previous = tokens[index - 1];
-    const isContinuation =
-      previous &&
-      ((isNumber(previous.term) && UNITS.has(token.term)) ||
-        (!/\s/.test(text.slice(previous.end, token.start)) &&
-          (isShort(previous.term) || isShort(token.term))));
-    if (isContinuation) {
-      const word = words[words.length - 1];
-      word.name += ` ${token.term}`;
-      word.end = token.end;
-    } else {
-      words.push({ name: token.term, start: token.start, end: token.end });
-    }
-  });
-  return words;
-}
-
-export function isOptionalWord(name) {
-  return STOP_WORDS.has(name) || (name.length === 1 && !isNumber(name));
-}
-
-function getSingular(name) {
-  if (name.length < 4 || isAbbreviation(name) || /(ss|us|is|\ss)$/.test(name)) {
-    return name;
-  }
-  return name
-    .replace(/ies$/, 'y')
-    .replace(/(ss|x|ch|sh)es$/, '$1')
-    .replace(/([^s])s$/, '$1');
-}
-
-/** `suctioning` also finds `suction`, and `ventilate` finds `ventilation`. */
-function getStemPatterns(name) {
-  const stem = name.replace(
-    /(iz)ation$|(at|ct)ion$|(at|iz)e$|ing$|ed$/,
-    '$1$2$3',
-  );
-  return stem !== name && /^[a-z]{5,}$/.test(stem) && !isDrugName(name)
-    ? [`${stem}*`]
-    : [];
-}
-
-function getTypedPatterns(name, isLastWord, isAbbreviationPrefix) {
-  const lastTerm = name.slice(name.lastIndexOf(' ') + 1);
-  // A number is never a prefix: D5 must not find D50, nor 5 mg find 50 mg.
-  const isPrefix =
-    !isNumber(lastTerm) &&
-    !UNITS.has(lastTerm) &&
-    lastTerm.length >= (isLastWord ? 2 : 3) &&
-    (isAbbreviationPrefix || !isAbbreviation(name));
-  const singular = getSingular(name);
-  return [
-    isPrefix ? `${name}*` : name,
-    ...(singular === name ? [] : [singular]),
-    ...getStemPatterns(singular),
-    ...(/[^aeiou]y$/.test(name) ? [name.replace(/y$/, 'ies')] : []),
-    ...(/^[a-z]+ [a-z]+$/.test(name) ? [name.replace(' ', '')] : []),
-  ];
-}
-
-function getEquivalentPatterns(name) {
-  return removeDuplicates([name, getSingular(name)])
-    .flatMap(getEquivalents)
-    .map(equivalent =>
-      /[a-z]*$/.exec(equivalent)[0].length >= MIN_EQUIVALENT_PREFIX_LENGTH
-        ? `${equivalent}*`
-        : equivalent,
-    );
-}
-
-/** `nonrebreather` also finds `non-rebreather`, and a word that extraction split. */
-function getSplits(name) {
-  if (!/^[a-z]{4,20}$/.test(name) || isAbbreviation(name)) {
-    return [];
-  }
-  return Array.from({ length: name.length - 2 }, (_, index) => [
-    name.slice(0, index + 1),
-    name.slice(index + 1),
-  ]);
-}
-
-/** Returns the pieces that the words of `query` can be split into. */
-export function listWordPieces(query) {
-  return splitWords(query).flatMap(word => getSplits(word.name).flat());
-}
 
 function findKnownPhrase(names, startIndex) {
   const maxEndIndex = Math.min(names.length, startIndex + MAX_NAME_WORD_COUNT);
@@ -174,8 +76,27 @@ function mergeKnownPhrases(words) {
   return concepts;
 }
 
+/** A letter counts only beside its neighbor, or `vitamin k` would find vitamin B by `kg`. */
+function bindSingleLetter(concept, index, concepts) {
+  if (concepts.length === 1 || !isSingleLetter(concept.name)) {
+    return concept;
+  }
+  const [letter] = concept.patterns;
+  const patterns = [
+    ...(concepts[index - 1]?.patterns ?? []).map(
+      pattern => `${pattern} ${letter}`,
+    ),
+    ...(concepts[index + 1]?.patterns ?? []).map(
+      pattern => `${letter} ${pattern}`,
+    ),
+  ];
+  return { ...concept, patterns };
+}
+
 function getRequiredConcepts(concepts) {
-  const required = concepts.filter(concept => !concept.isOptional);
+  const required = concepts
+    .map(bindSingleLetter)
+    .filter(concept => !concept.isOptional);
   return (required.length > 0 ? required : concepts).map(concept => [
     ...concept.patterns,
     ...concept.splits,
@@ -187,7 +108,7 @@ function getJoinedPhrases(names) {
   return names
     .slice(1)
     .flatMap((name, index) =>
-      /^[a-z]+$/.test(names[index] + name) && !isOptionalWord(name)
+      /^[a-z]+$/.test(names[index] + name) && !isStopWord(name)
         ? [
             [
               ...names.slice(0, index),
@@ -218,11 +139,12 @@ export function parseQuery(
   }
   const words = names.map((name, index) => ({
     name,
-    isOptional: isOptionalWord(name),
+    // A final "a" is a name, as in "class a", or the start of a word.
+    isOptional: isStopWord(name) || (name === 'a' && index < names.length - 1),
     patterns: removeDuplicates([
       ...getTypedPatterns(
         name,
-        index === names.length - 1,
+        getMinPrefixLength(names, index),
         isAbbreviationPrefix,
       ),
       ...getEquivalentPatterns(name),

@@ -1,7 +1,8 @@
 import { correctQuery, suggestCommonSpellings } from './correctQuery';
 import { selectMatchCounts } from './indexReader';
 import { createQueryMatchers } from './matching';
-import { listWordPieces, parseQuery } from './parseQuery';
+import { parseQuery } from './parseQuery';
+import { isSingleLetter, listWordPieces } from './queryWords';
 import { buildResultGroups } from './resultGroups';
 import { selectKnownWords, VOCABULARY_WORD_PATTERN } from './vocabulary';
 
@@ -20,7 +21,7 @@ const sumCounts = matches =>
 /** One letter starts a word on nearly every page, so it searches titles only. */
 function restrictSingleLetter(parsedQuery) {
   const [literal] = parsedQuery.literals;
-  return /^[a-z]$/.test(literal)
+  return isSingleLetter(literal)
     ? { ...parsedQuery, phrases: [`${literal}*`], isTitleOnly: true }
     : parsedQuery;
 }

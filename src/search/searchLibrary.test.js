@@ -27,6 +27,9 @@ describe('PDF text', () => {
     ['Ringer’s lactate', 'ringers lactate'],
     ['Guillain-Barré', 'barre'],
     ['a burn', 'burns'],
+    ['use foam on a class B fire', 'class b foam'],
+    ['apply a tourniquet', 'a tourniquet'],
+    ['needle decompression', 'needle d'],
     ['suction the airway', 'suctioning'],
     ['assist ventilation', 'ventilate'],
     ['head injuries', 'injury'],
@@ -41,6 +44,7 @@ describe('PDF text', () => {
     ['give 0.5 mg', '5 mg'],
     ['give 50 mg', '5 mg'],
     ['give D50', 'D5'],
+    ['class A foam on side B', 'class b foam'],
     ['10³ cells', '103'],
     ['norepinephrine drip', 'epinephrine'],
   ])('does not find %j by %j', async (text, query) => {

@@ -68,3 +68,46 @@ test('PDF that has not downloaded', async ({ page, app }) => {
   await expect(page.getByText('Not on this phone yet')).toBeVisible();
   await app.capture('viewer-missing');
 });
+
+test('PDF that find cannot fully search', async ({ page, app }) => {
+  await app.open('member');
+  const { id: documentId } = await app.findRecord('Protocol manual');
+  const captureDocument = async (fields, expectedText, name) => {
+    await page.route(/\/sync(\?|$)/, async route => {
+      const response = await route.fetch({
+        url: route.request().url().split('?')[0],
+      });
+      const json = await response.json();
+      Object.assign(
+        json.documents.find(({ id }) => id === documentId),
+        fields,
+      );
+      await route.fulfill({ response, json });
+    });
+    await app.relaunch();
+    await app.navigate('DocumentViewer', { documentId, query: 'pacing pads' });
+    await expect(page.getByText(expectedText)).toBeVisible();
+    await expect(page.locator('canvas').first()).toBeVisible();
+    await app.capture(name);
+  };
+
+  const unsearchablePages = [3, 4, 9].map(pageNumber => ({
+    page: pageNumber,
+    reason: 'scanned',
+  }));
+  await captureDocument(
+    { unsearchablePages },
+    /Cannot search pages/,
+    'viewer-skipped-pages',
+  );
+  await captureDocument(
+    { textStatus: 'pending' },
+    /still being read/,
+    'viewer-text-pending',
+  );
+  await captureDocument(
+    { sha256: '0'.repeat(64) },
+    /^Superseded/,
+    'viewer-superseded',
+  );
+});

@@ -6,7 +6,7 @@ import { HighlightedText } from '../../../components/search/HighlightedText';
 import { SuggestionChips } from '../../../components/search/SuggestionChips';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useTheme } from '../../../hooks/useTheme';
-import { MAX_QUERY_LENGTH } from '../../../search/parseQuery';
+import { MAX_QUERY_LENGTH } from '../../../search/queryWords';
 import { radius, spacing } from '../../../styles';
 import { describeSkippedPages } from './findLimitations';
 import { useDocumentFind } from './useDocumentFind';

@@ -3,7 +3,7 @@ import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Chip, ChipRow, Screen, SearchField } from '../../../components';
 import { selectMode } from '../../../redux/slices/preferencesSlice';
-import { MAX_QUERY_LENGTH } from '../../../search/parseQuery';
+import { MAX_QUERY_LENGTH } from '../../../search/queryWords';
 import { MODE_LABELS } from '../../../utils/contentTypes';
 import { RecentSearches } from './RecentSearches';
 import { IncompleteIndexNotice, SearchFailure } from './SearchProblems';

@@ -1,4 +1,4 @@
-import BookOpen from 'lucide-react-native/icons/book-open';
+import BookText from 'lucide-react-native/icons/book-text';
 import Hospital from 'lucide-react-native/icons/hospital';
 import { getContentType } from '../../../utils/contentTypes';
 import { openTool } from '../tools/registry';
@@ -17,13 +17,13 @@ const RESULT_TYPES = {
   },
   document: {
     label: 'PDFs',
-    getIcon: () => BookOpen,
+    getIcon: () => BookText,
     open: (navigation, { record }) =>
       navigation.navigate('DocumentViewer', { documentId: record.id }),
   },
   page: {
     label: 'PDF pages',
-    getIcon: () => BookOpen,
+    getIcon: () => BookText,
     open: (navigation, { record, page }, query) =>
       navigation.navigate('DocumentViewer', {
         documentId: record.id,
