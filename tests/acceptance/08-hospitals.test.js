@@ -1,11 +1,12 @@
 import { screen } from '@testing-library/react-native';
 import {
   addMember,
+  buildChecklist,
   buildHospital,
   createOrganization,
   renderApp,
 } from '../support';
-import { pressButton } from '../support/interactions';
+import { pressButton, pressControl } from '../support/interactions';
 
 const DOOR_CODE = '0042#';
 const POSITION = { lat: 40, lng: -105 };
@@ -26,6 +27,7 @@ const HOSPITALS = [
 ];
 
 let account;
+let checklist;
 
 const listHospitalNames = () =>
   screen
@@ -37,6 +39,11 @@ beforeAll(async () => {
   for (const hospital of HOSPITALS) {
     await organization.admin.sendRequest('POST', '/hospitals', hospital);
   }
+  checklist = await organization.admin.sendRequest(
+    'POST',
+    '/content',
+    buildChecklist({ itemTexts: ['Restock linen'] }),
+  );
   account = await addMember(organization);
 });
 
@@ -128,4 +135,19 @@ test('a hospital’s search result shows no door code', async () => {
 
   await screen.findByRole('button', { name: /Zenith Medical/ });
   expect(screen.queryByText(/0042/)).toBeNull();
+});
+
+test('text shared after a door code was shown does not hold the code', async () => {
+  const device = await openHospitalDetail();
+  await pressButton('Show Ambulance bay door code');
+  await screen.findByText(DOOR_CODE);
+  await device.navigate('ContentDetail', { id: checklist.id });
+  await pressControl('checkbox', 'Restock linen');
+  await pressButton('Complete');
+
+  await pressButton('Share');
+
+  expect(device.controls.getCalls('linking.shareText')).toEqual([
+    [expect.not.stringContaining('0042')],
+  ]);
 });

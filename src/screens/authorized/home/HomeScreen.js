@@ -75,7 +75,7 @@ export function HomeScreen({ navigation }) {
       )}
       <ReviewList />
       <RecentList mode={mode} pins={pins} />
-      <AlertPermissionCard isDismissible />
+      <AlertPermissionCard />
     </Screen>
   );
 }

@@ -2,15 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { Notice, ThemedIcon, Touchable } from '../../../../components';
 import { useCachedFile } from '../../../../hooks/useCachedFile';
 import { useServices } from '../../../../hooks/useServices';
 import { useTheme } from '../../../../hooks/useTheme';
+import { repairCachedFile } from '../../../../redux/fileThunks';
 import { radius, spacing } from '../../../../styles';
 
 /** A cached image that opens in the zooming viewer. `label` says what it belongs to. */
 export function ContentImage({ documentId, label }) {
   const navigation = useNavigation();
+  const dispatch = useDispatch();
   const { ImageView } = useServices();
   const { colors } = useTheme();
   const { status, uri } = useCachedFile(documentId);
@@ -30,7 +33,14 @@ export function ContentImage({ documentId, label }) {
       onPress={() => navigation.navigate('ImageViewer', { documentId, label })}
       style={[styles.frame, { backgroundColor: colors.inset }]}
     >
-      {uri && <ImageView uri={uri} contentFit="contain" style={styles.image} />}
+      {uri && (
+        <ImageView
+          uri={uri}
+          contentFit="contain"
+          onError={() => dispatch(repairCachedFile(documentId))}
+          style={styles.image}
+        />
+      )}
       <View style={[styles.zoomHint, { backgroundColor: colors.card }]}>
         <ThemedIcon icon={ZoomIn} size={18} />
       </View>
