@@ -6,6 +6,7 @@ import {
 } from 'react-native-safe-area-context';
 import { Provider, useDispatch } from 'react-redux';
 import { ThemeProvider } from './src/components/ThemeProvider';
+import { TimerWatcher } from './src/components/timers/TimerWatcher';
 import { ToastHost } from './src/components/ToastHost';
 import { ServicesContext } from './src/hooks/useServices';
 import { useSyncTriggers } from './src/hooks/useSyncTriggers';
@@ -37,6 +38,7 @@ export function App({ services, store: sharedStore }) {
           <Provider store={store}>
             <ThemeProvider>
               <AppLifecycle />
+              <TimerWatcher />
               <DeviceEventRouter>
                 <RootNavigator />
               </DeviceEventRouter>

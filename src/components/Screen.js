@@ -13,6 +13,7 @@ import { useTheme } from '../hooks/useTheme';
 import { contentColumn, spacing } from '../styles';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
+import { RunningTimerBar } from './timers/RunningTimerBar';
 
 /**
  * The frame of every screen: header, offline banner, body and footer, clear of
@@ -55,6 +56,7 @@ export function Screen({
       ]}
     >
       <ScreenHeader {...headerProps}>{headerContent}</ScreenHeader>
+      <RunningTimerBar />
       <OfflineBanner />
       <SurfaceContext value="page">
         {isScrollable ? (
