@@ -19,10 +19,13 @@ export function useMetronome(isEnabled, onBeat) {
       const now = Date.now();
       // Rounding keeps a timeout that fires early from repeating its beat.
       const nextBeatIndex = Math.round(now / BEAT_INTERVAL_MS) + 1;
-      timeoutId = setTimeout(() => {
-        handleBeat();
-        scheduleBeat();
-      }, nextBeatIndex * BEAT_INTERVAL_MS - now);
+      timeoutId = setTimeout(
+        () => {
+          handleBeat();
+          scheduleBeat();
+        },
+        nextBeatIndex * BEAT_INTERVAL_MS - now,
+      );
     }
     scheduleBeat();
     return () => clearTimeout(timeoutId);

@@ -1,6 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { AccessibilityInfo, AppState } from 'react-native';
-import { findCurrentRosc, listCurrentAlerts, listUpcomingAlerts } from '../utils/timers';
+import {
+  findCurrentRosc,
+  listCurrentAlerts,
+  listUpcomingAlerts,
+} from '../utils/timers';
 import { subscribeToClock } from './useClockValue';
 import { useMetronome } from './useMetronome';
 import { useServices } from './useServices';
@@ -8,7 +12,8 @@ import { useServices } from './useServices';
 // A new vibration cancels the current one, so beats are silent during an alert.
 const ALERT_VIBRATION_MS = 2500;
 
-const isInBackground = appState => ['background', 'inactive'].includes(appState);
+const isInBackground = appState =>
+  ['background', 'inactive'].includes(appState);
 
 function useIsInBackground() {
   const [appState, setAppState] = useState(AppState.currentState);
@@ -27,7 +32,9 @@ async function replaceNotifications(reminders, timers) {
   const alerts = timers.flatMap(timer => listUpcomingAlerts(timer, Date.now()));
   await Promise.all(
     alerts.map(alert =>
-      reminders.schedule(alert).catch(createWarningLogger('reminders.schedule')),
+      reminders
+        .schedule(alert)
+        .catch(createWarningLogger('reminders.schedule')),
     ),
   );
 }

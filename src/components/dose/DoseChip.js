@@ -25,7 +25,7 @@ import { formatMismatch, UNSUPPORTED_DOSE_MESSAGE } from './doseDescriptions';
 const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** The patient's dose, or the rule itself when there is no patient. */
-function ChipFigures({ amountText, preparationText }) {
+export function ChipFigures({ amountText, preparationText }) {
   return (
     <View style={styles.doseColumn}>
       <ThemedText variant="dose" color="doseText" style={styles.figure}>

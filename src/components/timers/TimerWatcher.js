@@ -39,7 +39,8 @@ function useClockCorrection() {
         for (const timer of selectRunningTimers(store.getState())) {
           // After a relaunch, the last event is the latest time known.
           const lastEventTime = getTimestamp(timer, getLastEventSeconds(timer));
-          const offsetMs = Math.max(previousTimeRef.current, lastEventTime) - now;
+          const offsetMs =
+            Math.max(previousTimeRef.current, lastEventTime) - now;
           if (offsetMs > CLOCK_TOLERANCE_MS) {
             store.dispatch(clockSetBack({ kind: timer.kind, offsetMs }));
           }

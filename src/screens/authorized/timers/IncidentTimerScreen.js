@@ -5,7 +5,10 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Users from 'lucide-react-native/icons/users';
 import { useDispatch, useSelector } from 'react-redux';
 import { Notice, SegmentedControl } from '../../../components';
-import { intervalChanged, selectTimer } from '../../../redux/slices/timersSlice';
+import {
+  intervalChanged,
+  selectTimer,
+} from '../../../redux/slices/timersSlice';
 import { logEvent } from '../../../redux/timerThunks';
 import { countEvents, findLastEvent } from '../../../utils/timers';
 import { formatEventCounts } from '../../../utils/timerText';
@@ -14,7 +17,8 @@ import { IdleTimerScreen } from './parts/IdleTimerScreen';
 import { ButtonRow, LogButton } from './parts/LogButton';
 import { RunningTimerScreen } from './parts/RunningTimerScreen';
 
-const SCOPE_MESSAGE = 'This timer alerts nobody else. Only this phone reminds you.';
+const SCOPE_MESSAGE =
+  'This timer alerts nobody else. Only this phone reminds you.';
 
 const INTERVAL_OPTIONS = [10, 15, 20].map(minutes => ({
   value: minutes * 60,
@@ -63,7 +67,9 @@ function RunningIncident({ timer }) {
           label="Time between PARs"
           options={INTERVAL_OPTIONS}
           value={timer.intervals.par}
-          onChange={seconds => dispatch(intervalChanged({ kind, reminderId: 'par', seconds }))}
+          onChange={seconds =>
+            dispatch(intervalChanged({ kind, reminderId: 'par', seconds }))
+          }
         />
       </ClockCard>
       <Notice tone="accent" message={SCOPE_MESSAGE} />

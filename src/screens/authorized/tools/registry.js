@@ -15,6 +15,7 @@ import ScanFace from 'lucide-react-native/icons/scan-face';
 import Spline from 'lucide-react-native/icons/spline';
 import Syringe from 'lucide-react-native/icons/syringe';
 import Wind from 'lucide-react-native/icons/wind';
+import { TIMER_ICONS } from '../../../components/timers/timerIcons';
 import { BurnCalculator } from './burn/BurnCalculator';
 import { DoseCalculator } from './dosing/DoseCalculator';
 import { DripRateCalculator } from './dosing/DripRateCalculator';
@@ -60,7 +61,15 @@ const createGroup = (group, mode, tools) =>
 
 /** @type {Tool[]} In the order of the Tools tab. */
 export const TOOLS = [
-  ...createGroup('Dosing and fluids', 'medical', [
+  ...createGroup('Treatment', 'medical', [
+    {
+      id: 'arrestTimer',
+      title: 'Arrest timer',
+      subtitle: 'Cycles, epi, shocks',
+      icon: TIMER_ICONS.arrest,
+      routeName: 'ArrestTimer',
+      keywords: ['cardiac', 'CPR', 'code', 'metronome', 'ROSC', 'summary'],
+    },
     {
       id: 'dose',
       title: 'Weight-based dose',
@@ -198,6 +207,14 @@ export const TOOLS = [
     },
   ]),
   ...createGroup('Fireground', 'operations', [
+    {
+      id: 'incidentTimer',
+      title: 'Incident timer',
+      subtitle: 'PAR and benchmarks',
+      icon: TIMER_ICONS.incident,
+      routeName: 'IncidentTimer',
+      keywords: ['accountability', 'command', 'clock', 'summary'],
+    },
     {
       id: 'pumpPressure',
       title: 'Pump pressure',

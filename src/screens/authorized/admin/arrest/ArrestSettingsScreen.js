@@ -1,19 +1,39 @@
 import { useController, useForm } from 'react-hook-form';
 import { useSelector } from 'react-redux';
 import { updateOrganization } from '../../../../api/organizations';
-import { Button, Card, ErrorNotice, FieldRow, FormTextField, Screen, SelectField, showToast, ThemedText, UnsavedChangesGuard } from '../../../../components';
+import {
+  Button,
+  Card,
+  ErrorNotice,
+  FieldRow,
+  FormTextField,
+  Screen,
+  SelectField,
+  showToast,
+  ThemedText,
+  UnsavedChangesGuard,
+} from '../../../../components';
 import { useFormAction } from '../../../../hooks/useAction';
 import { useAdminWrite } from '../../../../hooks/useAdminWrite';
 import { useLeaveAfterSave } from '../../../../hooks/useLeaveAfterSave';
 import { selectContentItems } from '../../../../redux/slices/librarySlice';
 import { selectOrganization } from '../../../../redux/slices/sessionSlice';
 import { selectArrestSettings } from '../../../../redux/timerThunks';
-import { buildFormValues, buildSettings, INTERVAL_RULES, NO_PROTOCOL } from './arrestForm';
+import {
+  buildFormValues,
+  buildSettings,
+  INTERVAL_RULES,
+  NO_PROTOCOL,
+} from './arrestForm';
 import { RowListCard } from './RowListCard';
 
 const ROW_LISTS = [
   { action: 'epinephrine', population: 'adult', title: 'Adult epinephrine' },
-  { action: 'epinephrine', population: 'pediatric', title: 'Pediatric epinephrine' },
+  {
+    action: 'epinephrine',
+    population: 'pediatric',
+    title: 'Pediatric epinephrine',
+  },
   { action: 'shock', population: 'adult', title: 'Adult shocks' },
   { action: 'shock', population: 'pediatric', title: 'Pediatric shocks' },
 ];
@@ -26,29 +46,49 @@ const INTERVAL_FIELDS = [
 function DoseCards({ control }) {
   const { field } = useController({ control, name: 'protocolId' });
   const protocolOptions = useSelector(selectContentItems)
-    .filter(({ type, mode, status }) => type === 'protocol' && mode === 'medical' && status === 'published')
-    .map(({ id, title, body }) => ({ value: id, label: title, description: body.referenceCode ?? '' }))
+    .filter(
+      ({ type, mode, status }) =>
+        type === 'protocol' && mode === 'medical' && status === 'published',
+    )
+    .map(({ id, title, body }) => ({
+      value: id,
+      label: title,
+      description: body.referenceCode ?? '',
+    }))
     .sort((first, second) => first.label.localeCompare(second.label));
-  const options = [{ value: NO_PROTOCOL, label: 'None: show no doses' }, ...protocolOptions];
+  const options = [
+    { value: NO_PROTOCOL, label: 'None: show no doses' },
+    ...protocolOptions,
+  ];
   const isAvailable = options.some(option => option.value === field.value);
 
   return (
     <>
       <Card title="Doses and joules">
         <ThemedText color="textMuted">
-          Each button steps through its list of the protocol’s linked doses, and repeats the last.
+          Each button steps through its list of the protocol’s linked doses, and
+          repeats the last.
         </ThemedText>
         <SelectField
           label="Arrest protocol"
           options={options}
           value={field.value}
           onChange={field.onChange}
-          error={isAvailable ? undefined : 'The chosen protocol was deleted or unpublished.'}
+          error={
+            isAvailable
+              ? undefined
+              : 'The chosen protocol was deleted or unpublished.'
+          }
         />
       </Card>
       {field.value !== NO_PROTOCOL &&
         ROW_LISTS.map(list => (
-          <RowListCard key={list.title} control={control} protocolId={field.value} {...list} />
+          <RowListCard
+            key={list.title}
+            control={control}
+            protocolId={field.value}
+            {...list}
+          />
         ))}
     </>
   );
@@ -63,7 +103,9 @@ export function ArrestSettingsScreen() {
   const { isDirty } = form.formState;
   const save = useFormAction(form, async values => {
     const changes = { settings: { arrest: buildSettings(values) } };
-    await runWrite(api => updateOrganization(api, { id: organizationId, ...changes }));
+    await runWrite(api =>
+      updateOrganization(api, { id: organizationId, ...changes }),
+    );
     showToast('Arrest timer saved');
     leave();
   });
@@ -75,7 +117,12 @@ export function ArrestSettingsScreen() {
       footer={
         <>
           <ErrorNotice message={save.errorText} />
-          <Button label="Save" disabled={!isDirty} isLoading={save.isRunning} onPress={save.submit} />
+          <Button
+            label="Save"
+            disabled={!isDirty}
+            isLoading={save.isRunning}
+            onPress={save.submit}
+          />
         </>
       }
     >

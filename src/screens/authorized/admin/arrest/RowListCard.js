@@ -5,7 +5,13 @@ import { useSelector } from 'react-redux';
 import { Card, Divider, OptionSheet, ThemedText } from '../../../../components';
 import { formatFullRule } from '../../../../components/dose/doseDescriptions';
 import { selectContentItemsById } from '../../../../redux/slices/librarySlice';
-import { formatRowTitle, isRowForAction, listLinkedRows, resolveActionRow, ROW_LIST_KEYS } from '../../timers/arrest/arrestDoses';
+import {
+  formatRowTitle,
+  isRowForAction,
+  listLinkedRows,
+  resolveActionRow,
+  ROW_LIST_KEYS,
+} from '../../timers/arrest/arrestDoses';
 import { AddButton } from '../editor/fields/AddButton';
 import { EntryControls } from '../editor/fields/EntryControls';
 
@@ -33,7 +39,9 @@ const createEntryList = ({ value: entries, onChange }) => {
 function RowText({ row, positionText }) {
   return (
     <View>
-      <ThemedText variant="overline" color="textMuted">{positionText}</ThemedText>
+      <ThemedText variant="overline" color="textMuted">
+        {positionText}
+      </ThemedText>
       {row.problem ? (
         <ThemedText variant="secondaryBold" color="danger">
           {row.problem} Crews see no number at this step.
@@ -49,15 +57,31 @@ function RowText({ row, positionText }) {
 }
 
 /** Edits the ordered rows that the button of `action` uses for `population`. */
-export function RowListCard({ control, protocolId, action, population, title }) {
+export function RowListCard({
+  control,
+  protocolId,
+  action,
+  population,
+  title,
+}) {
   const itemsById = useSelector(selectContentItemsById);
-  const { field } = useController({ control, name: ROW_LIST_KEYS[action][population] });
+  const { field } = useController({
+    control,
+    name: ROW_LIST_KEYS[action][population],
+  });
   const [isAdding, setIsAdding] = useState(false);
   const rowIds = field.value;
   const noun = ACTION_NOUNS[action];
   const options = listLinkedRows(itemsById, protocolId)
-    .filter(({ doseRow }) => doseRow.population === population && isRowForAction(doseRow, action))
-    .map(row => ({ value: row.doseRow.id, label: formatRowTitle(row), description: describeRow(row) }));
+    .filter(
+      ({ doseRow }) =>
+        doseRow.population === population && isRowForAction(doseRow, action),
+    )
+    .map(row => ({
+      value: row.doseRow.id,
+      label: formatRowTitle(row),
+      description: describeRow(row),
+    }));
 
   return (
     <Card
@@ -72,7 +96,9 @@ export function RowListCard({ control, protocolId, action, population, title }) 
       }
     >
       {rowIds.length === 0 && (
-        <ThemedText color="textMuted">None chosen. The button logs the time only.</ThemedText>
+        <ThemedText color="textMuted">
+          None chosen. The button logs the time only.
+        </ThemedText>
       )}
       {rowIds.map((rowId, index) => (
         <Fragment key={`${index}.${rowId}`}>

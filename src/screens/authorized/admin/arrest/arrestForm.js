@@ -1,4 +1,8 @@
-import { parseDecimal, parseInRange, roundToPlaces } from '../../../../calculators';
+import {
+  parseDecimal,
+  parseInRange,
+  roundToPlaces,
+} from '../../../../calculators';
 import { DEFAULT_ARREST_INTERVALS } from '../../../../utils/timers';
 import { ROW_LIST_KEYS } from '../../timers/arrest/arrestDoses';
 

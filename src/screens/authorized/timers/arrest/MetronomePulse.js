@@ -22,7 +22,9 @@ export function MetronomePulse() {
   });
   return (
     <View style={styles.row}>
-      <Animated.View style={[styles.bar, { backgroundColor: colors.accentBorder, opacity }]} />
+      <Animated.View
+        style={[styles.bar, { backgroundColor: colors.accentBorder, opacity }]}
+      />
       <ThemedText variant="secondaryBold" color="accentText">
         {BEATS_PER_MINUTE} a minute
       </ThemedText>

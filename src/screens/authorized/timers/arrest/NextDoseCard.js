@@ -9,7 +9,11 @@ import { useClockValue } from '../../../../hooks/useClockValue';
 import { usePreviousDoseRow } from '../../../../hooks/usePreviousDoseRow';
 import { useTheme } from '../../../../hooks/useTheme';
 import { radius, spacing } from '../../../../styles';
-import { findLastEvent, getElapsedSeconds, listDueReminders } from '../../../../utils/timers';
+import {
+  findLastEvent,
+  getElapsedSeconds,
+  listDueReminders,
+} from '../../../../utils/timers';
 import { formatDuration } from '../../../../utils/timerText';
 
 function LastGivenText({ timer, action }) {
@@ -27,9 +31,15 @@ export function NextDoseCard({ timer, action, title, dose, patient }) {
   const { colors } = useTheme();
   const { medication, doseRow, doseText, problem, ruleTexts = [] } = dose;
   const previousRow = usePreviousDoseRow(doseRow);
-  const isDue = useClockValue(now => listDueReminders(timer, now).some(({ id }) => id === action));
+  const isDue = useClockValue(now =>
+    listDueReminders(timer, now).some(({ id }) => id === action),
+  );
   const detailTexts = doseRow
-    ? [[...new Set([formatDoseRule(doseRow), doseRow.note, dose.note])].filter(Boolean).join(' · ')]
+    ? [
+        [...new Set([formatDoseRule(doseRow), doseRow.note, dose.note])]
+          .filter(Boolean)
+          .join(' · '),
+      ]
     : ruleTexts;
   const warnings = [
     problem && `No dose shown. ${problem}`,
@@ -52,7 +62,9 @@ export function NextDoseCard({ timer, action, title, dose, patient }) {
           <View style={styles.titleRow}>
             <ThemedText variant="bodyBold">{title}</ThemedText>
             {isDue && <Badge tone="danger" label="Due" />}
-            {doseRow && <DoseChangeBadge medication={medication} doseRowId={doseRow.id} />}
+            {doseRow && (
+              <DoseChangeBadge medication={medication} doseRowId={doseRow.id} />
+            )}
           </View>
           <LastGivenText timer={timer} action={action} />
         </View>
@@ -82,7 +94,17 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderRadius: radius.control,
   },
-  columns: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  columns: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
   titleColumn: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
-  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+  },
 });

@@ -11,7 +11,11 @@ const RHYTHM_ROWS = [
 export function RhythmSheet({ isVisible, onClose }) {
   const dispatch = useDispatch();
   return (
-    <BottomSheet isVisible={isVisible} title="Check logged. Which rhythm?" onClose={onClose}>
+    <BottomSheet
+      isVisible={isVisible}
+      title="Check logged. Which rhythm?"
+      onClose={onClose}
+    >
       {RHYTHM_ROWS.map(rhythms => (
         <FieldRow key={rhythms[0]}>
           {rhythms.map(rhythm => (

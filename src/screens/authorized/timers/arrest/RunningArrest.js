@@ -8,11 +8,18 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { IconButton, OptionSheet } from '../../../../components';
-import { ConfirmPatientBar, PatientBar } from '../../../../components/patient/PatientBar';
+import {
+  ConfirmPatientBar,
+  PatientBar,
+} from '../../../../components/patient/PatientBar';
 import { usePatient } from '../../../../hooks/usePatient';
 import { selectContentItemsById } from '../../../../redux/slices/librarySlice';
 import { metronomeToggled } from '../../../../redux/slices/timersSlice';
-import { isPatientOfArrest, logEvent, selectArrestSettings } from '../../../../redux/timerThunks';
+import {
+  isPatientOfArrest,
+  logEvent,
+  selectArrestSettings,
+} from '../../../../redux/timerThunks';
 import { formatCount } from '../../../../utils/text';
 import { countEvents, findCurrentRosc } from '../../../../utils/timers';
 import { ClockCard } from '../parts/ClockCard';
@@ -40,7 +47,9 @@ function HeaderActions({ timer, protocol }) {
         <IconButton
           icon={BookOpen}
           label={`Open ${protocol.title}`}
-          onPress={() => navigation.navigate('ContentDetail', { id: protocol.id })}
+          onPress={() =>
+            navigation.navigate('ContentDetail', { id: protocol.id })
+          }
         />
       )}
       <IconButton
@@ -62,7 +71,9 @@ function OtherEventSheet({ onLog, onClose, ...doseContext }) {
       isVisible
       title="Log another event"
       options={options}
-      onSelect={index => onLog('other', options[index].label, options[index].detail)}
+      onSelect={index =>
+        onLog('other', options[index].label, options[index].detail)
+      }
       onClose={onClose}
     />
   );
@@ -87,19 +98,31 @@ export function RunningArrest({ timer }) {
       hasRosc,
     }),
   );
-  const epinephrineTitle = epinephrine.doseRow ? formatRowTitle(epinephrine) : 'Epinephrine';
+  const epinephrineTitle = epinephrine.doseRow
+    ? formatRowTitle(epinephrine)
+    : 'Epinephrine';
   const shockCount = countEvents(timer, 'shock');
   const shockTitle = `Shock ${shockCount + 1}`;
 
   // The log takes the text of this render, so no later change can alter it.
-  const addEvent = (type, label, detail) => dispatch(logEvent(timer.kind, { type, label, detail }));
+  const addEvent = (type, label, detail) =>
+    dispatch(logEvent(timer.kind, { type, label, detail }));
 
   return (
     <RunningTimerScreen
       timer={timer}
-      actions={<HeaderActions timer={timer} protocol={itemsById[settings?.protocolId]} />}
+      actions={
+        <HeaderActions
+          timer={timer}
+          protocol={itemsById[settings?.protocolId]}
+        />
+      }
       headerContent={
-        unconfirmedPatient ? <ConfirmPatientBar patient={unconfirmedPatient} /> : <PatientBar showsSetButton />
+        unconfirmedPatient ? (
+          <ConfirmPatientBar patient={unconfirmedPatient} />
+        ) : (
+          <PatientBar showsSetButton />
+        )
       }
       buttonRows={
         <>
@@ -107,12 +130,20 @@ export function RunningArrest({ timer }) {
             <LogButton
               icon={Syringe}
               label="Epi given"
-              onPress={() => addEvent('epinephrine', epinephrineTitle, epinephrine.doseText?.summaryText)}
+              onPress={() =>
+                addEvent(
+                  'epinephrine',
+                  epinephrineTitle,
+                  epinephrine.doseText?.summaryText,
+                )
+              }
             />
             <LogButton
               icon={Zap}
               label="Shock"
-              onPress={() => addEvent('shock', shockTitle, shock.doseText?.summaryText)}
+              onPress={() =>
+                addEvent('shock', shockTitle, shock.doseText?.summaryText)
+              }
             />
           </ButtonRow>
           <ButtonRow>
@@ -125,7 +156,12 @@ export function RunningArrest({ timer }) {
                 setOpenSheet('rhythm');
               }}
             />
-            <LogButton variant="secondary" icon={Plus} label="Other" onPress={() => setOpenSheet('other')} />
+            <LogButton
+              variant="secondary"
+              icon={Plus}
+              label="Other"
+              onPress={() => setOpenSheet('other')}
+            />
           </ButtonRow>
         </>
       }
@@ -133,7 +169,11 @@ export function RunningArrest({ timer }) {
         <LogButton
           variant={hasRosc ? 'danger' : 'primary'}
           label={hasRosc ? 'Re-arrest' : 'ROSC'}
-          onPress={() => (hasRosc ? addEvent('rearrest', 'Re-arrest') : addEvent('rosc', 'ROSC'))}
+          onPress={() =>
+            hasRosc
+              ? addEvent('rearrest', 'Re-arrest')
+              : addEvent('rosc', 'ROSC')
+          }
         />
       }
     >
@@ -146,9 +186,20 @@ export function RunningArrest({ timer }) {
         title={epinephrineTitle}
         dose={epinephrine}
       />
-      <NextDoseCard {...{ timer, patient }} action="shock" title="Next shock" dose={shock} />
+      <NextDoseCard
+        {...{ timer, patient }}
+        action="shock"
+        title="Next shock"
+        dose={shock}
+      />
       <RhythmSheet isVisible={openSheet === 'rhythm'} onClose={closeSheet} />
-      {openSheet === 'other' && <OtherEventSheet {...doseContext} onLog={addEvent} onClose={closeSheet} />}
+      {openSheet === 'other' && (
+        <OtherEventSheet
+          {...doseContext}
+          onLog={addEvent}
+          onClose={closeSheet}
+        />
+      )}
     </RunningTimerScreen>
   );
 }

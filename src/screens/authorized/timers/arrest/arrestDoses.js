@@ -7,17 +7,24 @@ import {
   getDoseUnit,
   isDoseRowSupported,
 } from '../../../../calculators';
-import { formatMismatch, UNSUPPORTED_DOSE_MESSAGE } from '../../../../components/dose/doseDescriptions';
+import {
+  formatMismatch,
+  UNSUPPORTED_DOSE_MESSAGE,
+} from '../../../../components/dose/doseDescriptions';
 
 /** The keys of `settings.arrest` that hold each button's ordered row ids. */
 export const ROW_LIST_KEYS = {
-  epinephrine: { adult: 'adultEpinephrineRowIds', pediatric: 'pediatricEpinephrineRowIds' },
+  epinephrine: {
+    adult: 'adultEpinephrineRowIds',
+    pediatric: 'pediatricEpinephrineRowIds',
+  },
   shock: { adult: 'adultShockRowIds', pediatric: 'pediatricShockRowIds' },
 };
 
 /** A shock takes joules, and epinephrine takes any other single dose. */
 export const isRowForAction = (doseRow, action) =>
-  !doseRow.isPerMinute && (getDoseUnit(doseRow) === 'J') === (action === 'shock');
+  !doseRow.isPerMinute &&
+  (getDoseUnit(doseRow) === 'J') === (action === 'shock');
 
 export const formatRowTitle = ({ medication, doseRow }) =>
   `${medication.title} ${formatRoute(doseRow.route)}`;
@@ -26,7 +33,9 @@ function findProtocolProblem(protocol) {
   if (!protocol) {
     return 'The arrest protocol was deleted or unpublished.';
   }
-  return protocol.status === 'published' ? null : 'The arrest protocol is unpublished.';
+  return protocol.status === 'published'
+    ? null
+    : 'The arrest protocol is unpublished.';
 }
 
 /**
@@ -39,9 +48,13 @@ export function resolveRow(itemsById, protocolId, doseRowId) {
   if (protocolProblem) {
     return { problem: protocolProblem };
   }
-  const link = protocol.medicationLinks.find(candidate => candidate.doseRowId === doseRowId);
+  const link = protocol.medicationLinks.find(
+    candidate => candidate.doseRowId === doseRowId,
+  );
   if (!link) {
-    return { problem: `This dose was deleted, or is no longer linked in ${protocol.title}.` };
+    return {
+      problem: `This dose was deleted, or is no longer linked in ${protocol.title}.`,
+    };
   }
   const medication = itemsById[link.medicationId];
   if (medication?.status !== 'published') {
@@ -73,10 +86,15 @@ export function listLinkedRows(itemsById, protocolId) {
 }
 
 /** The position alone selects the row: an unusable one is never replaced by its neighbor. */
-function resolveNextRow({ itemsById, settings, action, givenCount }, population) {
+function resolveNextRow(
+  { itemsById, settings, action, givenCount },
+  population,
+) {
   const rowIds = settings[ROW_LIST_KEYS[action][population]];
   if (rowIds.length === 0) {
-    return { problem: `Your agency has not chosen one for ${population} patients.` };
+    return {
+      problem: `Your agency has not chosen one for ${population} patients.`,
+    };
   }
   const doseRowId = rowIds[Math.min(givenCount, rowIds.length - 1)];
   return resolveActionRow(itemsById, settings.protocolId, doseRowId, action);
@@ -85,7 +103,9 @@ function resolveNextRow({ itemsById, settings, action, givenCount }, population)
 function listRules(request, populations) {
   return populations.map(population => {
     const { doseRow, problem } = resolveNextRow(request, population);
-    return problem ?? `${formatDoseCriteria(doseRow)}: ${formatDoseRule(doseRow)}`;
+    return (
+      problem ?? `${formatDoseCriteria(doseRow)}: ${formatDoseRule(doseRow)}`
+    );
   });
 }
 
@@ -107,7 +127,9 @@ function listRules(request, populations) {
 export function getNextDose(request) {
   const { settings, action, patient, isPatientUnconfirmed, hasRosc } = request;
   const populations = ['adult', 'pediatric'].filter(
-    population => settings?.protocolId && settings[ROW_LIST_KEYS[action][population]].length > 0,
+    population =>
+      settings?.protocolId &&
+      settings[ROW_LIST_KEYS[action][population]].length > 0,
   );
   if (populations.length === 0) {
     return {};

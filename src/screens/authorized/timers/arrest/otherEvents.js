@@ -2,7 +2,12 @@ import Pill from 'lucide-react-native/icons/pill';
 import Syringe from 'lucide-react-native/icons/syringe';
 import Wind from 'lucide-react-native/icons/wind';
 import { formatDose, getDoseApplicability } from '../../../../calculators';
-import { formatRowTitle, isRowForAction, listLinkedRows, ROW_LIST_KEYS } from './arrestDoses';
+import {
+  formatRowTitle,
+  isRowForAction,
+  listLinkedRows,
+  ROW_LIST_KEYS,
+} from './arrestDoses';
 
 const PROCEDURES = [
   { label: 'Airway', icon: Wind },
@@ -14,7 +19,9 @@ const isDrugRow = doseRow => isRowForAction(doseRow, 'epinephrine');
 
 function listProtocolDoses(itemsById, settings, patient) {
   // These are logged by their own button, which restarts their reminder.
-  const epinephrineRowIds = Object.values(ROW_LIST_KEYS.epinephrine).flatMap(key => settings[key]);
+  const epinephrineRowIds = Object.values(ROW_LIST_KEYS.epinephrine).flatMap(
+    key => settings[key],
+  );
   return listLinkedRows(itemsById, settings.protocolId)
     .filter(
       ({ doseRow }) =>
@@ -24,7 +31,12 @@ function listProtocolDoses(itemsById, settings, patient) {
     )
     .map(row => {
       const detail = formatDose(row.doseRow, patient.weightKg).summaryText;
-      const lines = new Set([detail, row.doseRow.indication, row.doseRow.note, row.note]);
+      const lines = new Set([
+        detail,
+        row.doseRow.indication,
+        row.doseRow.note,
+        row.note,
+      ]);
       const description = [...lines].filter(Boolean).join('\n');
       return { label: formatRowTitle(row), icon: Pill, detail, description };
     });
@@ -36,7 +48,10 @@ function listDrugNames(itemsById) {
       ({ type, status, doseRows }) =>
         type === 'medication' &&
         status === 'published' &&
-        !(doseRows.length > 0 && doseRows.every(row => isRowForAction(row, 'shock'))),
+        !(
+          doseRows.length > 0 &&
+          doseRows.every(row => isRowForAction(row, 'shock'))
+        ),
     )
     .map(medication => medication.title)
     .sort((first, second) => first.localeCompare(second));
@@ -49,7 +64,9 @@ function listDrugNames(itemsById) {
 export function listOtherEventOptions({ itemsById, settings, patient }) {
   return [
     ...PROCEDURES,
-    ...(settings && patient ? listProtocolDoses(itemsById, settings, patient) : []),
+    ...(settings && patient
+      ? listProtocolDoses(itemsById, settings, patient)
+      : []),
     ...[...listDrugNames(itemsById), 'Another drug'].map(label => ({
       label,
       icon: Pill,

@@ -23,8 +23,17 @@ function describeClock(timer, elapsedSeconds) {
   const [{ label, dueSeconds, intervalSeconds }] = listReminders(timer);
   const seconds = dueSeconds - elapsedSeconds;
   return seconds > 0
-    ? { heading: `${label} in`, seconds, fraction: 1 - seconds / intervalSeconds }
-    : { heading: `${label} due`, seconds: -seconds, tone: 'danger', fraction: 1 };
+    ? {
+        heading: `${label} in`,
+        seconds,
+        fraction: 1 - seconds / intervalSeconds,
+      }
+    : {
+        heading: `${label} due`,
+        seconds: -seconds,
+        tone: 'danger',
+        fraction: 1,
+      };
 }
 
 /** The main countdown, then the time that it is overdue, over the elapsed time and `countText`. */
@@ -32,7 +41,10 @@ export function ClockCard({ timer, countText, children }) {
   const { colors } = useTheme();
   const isShort = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
   const elapsedSeconds = useClockValue(now => getElapsedSeconds(timer, now));
-  const { heading, seconds, tone, fraction } = describeClock(timer, elapsedSeconds);
+  const { heading, seconds, tone, fraction } = describeClock(
+    timer,
+    elapsedSeconds,
+  );
   const { color, background = 'card' } = TONES[tone] ?? {};
   const isDue = tone === 'danger';
 

@@ -14,7 +14,9 @@ export function EventLog({ timer, events }) {
           </ThemedText>
           <View style={styles.texts}>
             <ThemedText variant="bodyBold">{label}</ThemedText>
-            {detail ? <ThemedText variant="secondary">{detail}</ThemedText> : null}
+            {detail ? (
+              <ThemedText variant="secondary">{detail}</ThemedText>
+            ) : null}
           </View>
           <ThemedText variant="caption" color="textMuted">
             {formatEventTime(timer, elapsedSeconds)}

@@ -1,6 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Button, EmptyState, ListRow, RowGroup, Screen } from '../../../../components';
+import {
+  Button,
+  EmptyState,
+  ListRow,
+  RowGroup,
+  Screen,
+} from '../../../../components';
 import { PinButton } from '../../../../components/pins/PinButton';
 import { TIMER_ICONS } from '../../../../components/timers/timerIcons';
 import { selectSummaries } from '../../../../redux/slices/timersSlice';
@@ -14,22 +20,35 @@ import { AlertsOffNotice } from './AlertsOffNotice';
 export function IdleTimerScreen({ kind, toolId, description }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
-  const summaries = useSelector(selectSummaries).filter(summary => summary.kind === kind);
+  const summaries = useSelector(selectSummaries).filter(
+    summary => summary.kind === kind,
+  );
 
   return (
     <Screen
       title={TIMER_KINDS[kind].title}
       actions={<PinButton targetType="tool" targetId={toolId} />}
-      footer={<Button label="Start timer" onPress={() => dispatch(startTimer(kind))} />}
+      footer={
+        <Button
+          label="Start timer"
+          onPress={() => dispatch(startTimer(kind))}
+        />
+      }
     >
-      <EmptyState icon={TIMER_ICONS[kind]} title="Ready to start" message={description} />
+      <EmptyState
+        icon={TIMER_ICONS[kind]}
+        title="Ready to start"
+        message={description}
+      />
       <RowGroup label="Last 24 hours">
         {summaries.map(summary => (
           <ListRow
             key={summary.id}
             title={formatDateAndTime(summary.startedAt)}
             subtitle={`${formatDuration(summary.durationSeconds)} · ${formatEventCounts(summary)}`}
-            onPress={() => navigation.navigate('TimerSummary', { id: summary.id })}
+            onPress={() =>
+              navigation.navigate('TimerSummary', { id: summary.id })
+            }
           />
         ))}
       </RowGroup>

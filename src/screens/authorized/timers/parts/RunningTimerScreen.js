@@ -4,10 +4,16 @@ import { useState } from 'react';
 import { useDispatch } from 'react-redux';
 import { Button, ConfirmSheet, Notice, Screen } from '../../../../components';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
-import { lastEventRemoved, timerEnded } from '../../../../redux/slices/timersSlice';
+import {
+  lastEventRemoved,
+  timerEnded,
+} from '../../../../redux/slices/timersSlice';
 import { formatRecentTime } from '../../../../utils/dates';
 import { TIMER_KINDS } from '../../../../utils/timers';
-import { CLOCK_CHANGE_MESSAGE, formatDuration } from '../../../../utils/timerText';
+import {
+  CLOCK_CHANGE_MESSAGE,
+  formatDuration,
+} from '../../../../utils/timerText';
 import { AlertsOffNotice } from './AlertsOffNotice';
 import { EventLog } from './EventLog';
 import { ButtonRow, LogButton } from './LogButton';
@@ -16,7 +22,13 @@ import { ButtonRow, LogButton } from './LogButton';
  * The frame of a running timer: `children` over the log, and a footer of
  * `buttonRows` over Undo, `mainButton` and End. Other props go to the Screen.
  */
-export function RunningTimerScreen({ timer, buttonRows, mainButton, children, ...screenProps }) {
+export function RunningTimerScreen({
+  timer,
+  buttonRows,
+  mainButton,
+  children,
+  ...screenProps
+}) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const [isEnding, setIsEnding] = useState(false);
@@ -24,7 +36,8 @@ export function RunningTimerScreen({ timer, buttonRows, mainButton, children, ..
   const lastEvent = events.at(-1);
   // The log can be out of view, so the header confirms each tap.
   const lastEventText =
-    lastEvent && `Last: ${lastEvent.label} at ${formatDuration(lastEvent.elapsedSeconds)}`;
+    lastEvent &&
+    `Last: ${lastEvent.label} at ${formatDuration(lastEvent.elapsedSeconds)}`;
   useAnnouncement(lastEventText);
 
   function endTimer() {
@@ -49,7 +62,11 @@ export function RunningTimerScreen({ timer, buttonRows, mainButton, children, ..
               onPress={() => dispatch(lastEventRemoved({ kind }))}
             />
             {mainButton}
-            <Button variant="secondary" label="End" onPress={() => setIsEnding(true)} />
+            <Button
+              variant="secondary"
+              label="End"
+              onPress={() => setIsEnding(true)}
+            />
           </ButtonRow>
         </>
       }
@@ -59,7 +76,10 @@ export function RunningTimerScreen({ timer, buttonRows, mainButton, children, ..
       {timer.wasClockChanged && <Notice message={CLOCK_CHANGE_MESSAGE} />}
       <EventLog
         timer={timer}
-        events={[{ label: 'Timer started', elapsedSeconds: 0 }, ...events].reverse()}
+        events={[
+          { label: 'Timer started', elapsedSeconds: 0 },
+          ...events,
+        ].reverse()}
       />
       <AlertsOffNotice />
       <ConfirmSheet
