@@ -10,6 +10,7 @@ import { NotificationBell } from '../../../components/notifications/Notification
 import { SetupGuide } from '../../../components/onboarding/SetupGuide';
 import { PatientBar } from '../../../components/patient/PatientBar';
 import { SetPatientButton } from '../../../components/patient/SetPatientButton';
+import { StartTimerButton } from '../../../components/timers/StartTimerButton';
 import { useNow } from '../../../hooks/useNow';
 import { useSyncRefresh } from '../../../hooks/useSyncRefresh';
 import { selectPins } from '../../../redux/pinThunks';
@@ -55,11 +56,10 @@ export function HomeScreen({ navigation }) {
       scrollProps={{ ref: scrollViewRef }}
     >
       <SearchButton mode={mode} />
-      {isMedical && (
-        <FieldRow>
-          <SetPatientButton />
-        </FieldRow>
-      )}
+      <FieldRow>
+        {isMedical && <SetPatientButton />}
+        <StartTimerButton kind={isMedical ? 'arrest' : 'incident'} />
+      </FieldRow>
       <SyncProgressCard />
       <SetupGuide />
       {pins.length > 0 ? (
