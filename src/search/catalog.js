@@ -106,7 +106,11 @@ export function findCoveringItems(content, document, page) {
   const getPageSpan = range => range.lastPage - range.firstPage;
   return listCoveredRanges(content, document)
     .filter(range => range.firstPage <= page && page <= range.lastPage)
-    .sort((first, second) => getPageSpan(first) - getPageSpan(second))
+    .sort(
+      (first, second) =>
+        getPageSpan(first) - getPageSpan(second) ||
+        first.item.title.localeCompare(second.item.title),
+    )
     .map(range => range.item);
 }
 

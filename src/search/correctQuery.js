@@ -1,4 +1,4 @@
-import { getDictionaryWords, getEquivalents, isDrugName } from './dictionary';
+import { DICTIONARY_WORDS, getEquivalents, isDrugName } from './dictionary';
 import { isSingleLetter, isStopWord, splitWords } from './queryWords';
 import {
   compareCosts,
@@ -14,6 +14,8 @@ const MAX_SUGGESTION_COUNT = 3;
 const MAX_UNKNOWN_WORD_COUNT = 3;
 // A candidate this much further than the best one is not worth offering.
 const MAX_COST_SPREAD = 0.5;
+// Words that share this many letters, such as ventilate and ventilator, are offered once.
+const STEM_LENGTH = 6;
 const MAX_RARE_MATCH_COUNT = 2;
 const MIN_RARE_WORD_LENGTH = 7;
 const COMMON_SPELLING_FACTOR = 3;
@@ -42,7 +44,7 @@ async function rankCandidates(
   const toolWords = catalog.toolEntries.flatMap(entry =>
     entry.titleTerms.split(' '),
   );
-  const otherWords = [...getDictionaryWords(), ...toolWords].filter(
+  const otherWords = DICTIONARY_WORDS.concat(toolWords).filter(
     word => word.startsWith(prefix) && word.endsWith(suffix),
   );
   const libraryWords = await selectSimilarWords(
@@ -87,11 +89,16 @@ async function findSpellings(database, name, { catalog, countMatches }) {
     const isNear =
       spellings.length === 0 ||
       candidate.cost <= spellings[0].cost + MAX_COST_SPREAD;
+    const stemLength = isDrugName(candidate.word)
+      ? Infinity
+      : Math.min(name.length, STEM_LENGTH);
     const isOtherForm = spellings.some(({ word }) =>
-      candidate.word.startsWith(word.slice(0, name.length)),
+      candidate.word.startsWith(word.slice(0, stemLength)),
     );
     const matchCount =
-      isNear && !isOtherForm ? await countMatches(candidate.word) : 0;
+      isNear && !isOtherForm && spellings.length < MAX_SUGGESTION_COUNT
+        ? await countMatches(candidate.word)
+        : 0;
     if (matchCount > 0) {
       spellings.push({ ...candidate, matchCount });
     }

@@ -3,7 +3,7 @@ import { buildAnyExpression, buildMatchExpression } from './matching';
 /** Entries sort by the sum of these, then by BM25. */
 export const TIER_SCORES = { title: 8, phrase: 2, literal: 1, listing: -16 };
 
-const MAX_SCORED_PAGE_COUNT = 1000;
+const MAX_SCORED_PAGE_COUNT = 300;
 
 const MATCHING_ENTRIES =
   'entry_text JOIN entries ON entries.id = entry_text.rowid WHERE entry_text MATCH ?';
@@ -32,14 +32,17 @@ function selectEntriesByTier(
   { isPage, recordIds, limit },
 ) {
   const tierSum = tiers
-    .map(([score]) => `${score} * ${IS_MATCHED_BY} + `)
+    .map(([tierScore]) => `${tierScore} * ${IS_MATCHED_BY} + `)
     .join('');
+  // A single letter has no tiers, and says too little to be worth scoring.
+  const score =
+    tiers.length > 0 ? `bm25(entry_text, 12, ${isPage ? 2 : 6}, 1), ` : '';
   return database.execute(
     `SELECT entries.id AS entryId, record_id AS recordId, page,
        ${tierSum}${TIER_SCORES.listing} * is_listing AS tier
      FROM ${MATCHING_ENTRIES}
        AND page IS ${isPage ? 'NOT NULL' : 'NULL'} AND +record_id IN ${LIST_VALUES}
-     ORDER BY tier DESC, bm25(entry_text, 12, ${isPage ? 2 : 6}, 1), page LIMIT ?`,
+     ORDER BY tier DESC, ${score}page LIMIT ?`,
     [
       ...tiers.map(([, tierExpression]) => tierExpression),
       expression,

@@ -43,7 +43,7 @@ export function ResultRow({ type, result, query }) {
           <>
             {coveringItem.title}
             <ThemedText variant="secondary" color="textMuted">
-              {' | '}
+              {'\u00a0| '}
               <HighlightedText segments={title} />
             </ThemedText>
           </>
