@@ -38,7 +38,6 @@ export function TabBar({ state, descriptors, navigation, insets }) {
               <ThemedIcon
                 icon={descriptors[route.key].options.icon}
                 color={isActive ? 'accentBorder' : 'textMuted'}
-                fill={isActive ? 'accentTint' : undefined}
               />
               <ThemedText
                 variant={isActive ? 'captionBold' : 'caption'}
