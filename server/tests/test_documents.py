@@ -12,12 +12,19 @@ from PIL import ExifTags, Image
 
 from app.documents import extraction
 from app.documents.images import reencode_image
-from app.documents.jobs import delete_unused_files
+from app.documents.jobs import delete_unused_files, delete_unused_images
 from app.documents.limits import MAX_PDF_BYTES, FileRejectedError
 from app.documents.models import StoredFile
 from app.documents.storage import CHUNK_BYTES, read_chunks
 from tests.builders import Account, read_error, read_json
-from tests.content_builders import create_item, fetch_changes, get_ids, put_pin, update_item
+from tests.content_builders import (
+    create_item,
+    fetch_changes,
+    get_ids,
+    put_pending_change,
+    put_pin,
+    update_item,
+)
 from tests.document_builders import build_pdf, post_pdf, put_document, upload_pdf
 
 Database = psycopg.Connection[Any]
@@ -240,6 +247,24 @@ class TestImages:
 
         stored = Image.open(io.BytesIO(admin.get(f"/documents/{document['id']}/file").content))
         assert (stored.size, dict(stored.getexif())) == ((1600, 500), {})
+
+    def test_cleans_up_only_the_old_images_that_nothing_shows(
+        self, admin: Account, database: Database, run_job: Callable[..., Any]
+    ) -> None:
+        file = ("step.png", encode_image(Image.new("RGB", (4, 4)), "PNG"))
+        shown_id, pending_id, unused_id = (
+            read_json(admin.post("/images", files={"file": file}))["id"] for _ in range(3)
+        )
+        item = create_item(admin, type="procedure", steps=[{"text": "Cut", "imageDocId": shown_id}])
+        read_json(
+            put_pending_change(admin, item, steps=[{"text": "Cut", "imageDocId": pending_id}])
+        )
+        database.execute("UPDATE documents SET updated_at = now() - interval '8 days'")
+        before = fetch_changes(admin)
+
+        run_job(delete_unused_images)
+
+        assert fetch_changes(admin, before)["deletedIds"] == [unused_id]
 
     @pytest.mark.parametrize(
         ("build_file", "code"),

@@ -1,3 +1,5 @@
+import { BATCH_REQUEST_OPTIONS } from './imports';
+
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 const getReplacementPath = (documentId, replacementId) =>
@@ -35,6 +37,6 @@ export async function applyReplacement(
   request,
 ) {
   const path = getReplacementPath(documentId, replacementId);
-  const { data } = await api.post(path, request);
+  const { data } = await api.post(path, request, BATCH_REQUEST_OPTIONS);
   return data;
 }

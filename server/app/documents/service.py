@@ -1,5 +1,6 @@
 """Creates, edits and deletes documents. Every write here runs under the organization's lock."""
 
+import re
 from datetime import datetime
 from uuid import UUID
 
@@ -16,6 +17,7 @@ from app.errors import ApiError, build_not_found_error
 from app.organizations.changes import begin_change, record_deletion
 from app.organizations.models import Member
 from app.pins.service import delete_pins_of_target
+from app.schemas import MAXIMUM_TITLE_LENGTH
 from app.versioning import check_version
 
 
@@ -178,4 +180,7 @@ def build_review_required_error(document_id: UUID) -> ApiError:
 
 def derive_title(file_name: str) -> str:
     stem = file_name.rpartition(".")[0] or file_name
-    return " ".join(stem.replace("_", " ").split()) or file_name
+    # Hyphens stand for spaces only in a name that has none, such as "als-protocols.pdf".
+    separators = "_" if " " in stem else r"_|(?<=[a-z])-"
+    title = " ".join(re.sub(separators, " ", stem).split()) or file_name
+    return (title[0].upper() + title[1:])[:MAXIMUM_TITLE_LENGTH]

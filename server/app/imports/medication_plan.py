@@ -29,6 +29,7 @@ DETAIL_FIELDS = [
     Field("contraindications", "Contraindications", "contraindication"),
 ]
 MEDICATION_FIELDS = [NAME_FIELD, *DOSE_FIELDS, *DETAIL_FIELDS]
+MAX_DOSE_ROW_COUNT = 200
 LIST_KEYS = ("tags", "indications", "contraindications")
 
 Dose = dict[str, Any]
@@ -79,6 +80,11 @@ def merge_medication(
     Nothing is removed: doses that the sheet omits stay, and so do details whose cells are empty.
     """
     first_reader = lines[0].reader
+    if len(lines) > MAX_DOSE_ROW_COUNT:
+        lines[MAX_DOSE_ROW_COUNT].reader.add_error(
+            "title", f"A medication can have at most {MAX_DOSE_ROW_COUNT} doses."
+        )
+        return None
     title = " ".join(first_reader.get_text("title").split())
     values: dict[str, Any] = (
         current.model_dump()

@@ -22,6 +22,7 @@ XLSX_SIGNATURE = b"PK\x03\x04"
 # XLS or a password-protected workbook, and PDF.
 UNSUPPORTED_SIGNATURES = (b"\xd0\xcf\x11\xe0", b"%PDF-")
 DELIMITERS = ",;\t|"
+DELIMITER_SAMPLE_ROW_COUNT = 200
 INVISIBLE_CHARACTERS = re.compile("[\x00-\x08\x0b-\x1f\u200b\u200e\u200f\u2060\ufeff]")
 TOTAL_LABEL = re.compile(r"(?:grand )?totals?:?", re.I)
 WRAPPING_QUOTES = re.compile(r'"([^"]*)"')
@@ -72,14 +73,15 @@ def parse_csv(data: bytes, fields: Sequence[Field]) -> Table:
 
     def score_delimiter(delimiter: str) -> tuple[int, int]:
         try:
-            rows = list(islice(_read_csv_rows(text, delimiter), HEADER_SEARCH_ROW_COUNT))
+            records = islice(_read_csv_records(text, delimiter), DELIMITER_SAMPLE_ROW_COUNT)
+            rows = list(islice(_clean_rows(records), HEADER_SEARCH_ROW_COUNT))
         except ApiError:
             return (0, 0)
         return _find_header(rows, fields)[0]
 
     delimiter = max(DELIMITERS, key=score_delimiter)
     max_line_count = MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT + 1
-    rows = list(islice(_read_csv_rows(text, delimiter), max_line_count))
+    rows = list(islice(_clean_rows(_read_csv_records(text, delimiter)), max_line_count))
     return _build_table(rows, fields, delimiter)
 
 
@@ -95,7 +97,7 @@ def clean_text(text: str) -> str:
     return (match[1] if match else text).strip()
 
 
-def _read_csv_rows(text: str, delimiter: str) -> Iterator[Row]:
+def _read_csv_records(text: str, delimiter: str) -> Iterator[tuple[int, Sequence[Cell]]]:
     is_past_end = False
 
     def read_lines() -> Iterator[str]:
@@ -103,19 +105,20 @@ def _read_csv_rows(text: str, delimiter: str) -> Iterator[Row]:
         yield from io.StringIO(text, newline="")
         is_past_end = True
 
-    def read_records() -> Iterator[tuple[int, Sequence[Cell]]]:
-        row_number = 0
-        reader = csv.reader(read_lines(), delimiter=delimiter, skipinitialspace=True)
-        try:
-            for row_number, cells in enumerate(reader, start=1):
-                # Strict mode would catch this too, but also refuses a space after a closing quote.
-                if is_past_end:
-                    raise _build_quote_error(row_number)
-                yield row_number, cells
-        except csv.Error as error:
-            raise _build_quote_error(row_number + 1) from error
-
-    return _clean_rows(read_records())
+    row_number = 0
+    reader = csv.reader(read_lines(), delimiter=delimiter, skipinitialspace=True)
+    try:
+        for row_number, cells in enumerate(reader, start=1):
+            # Strict mode would catch this too, but also refuses a space after a closing quote.
+            if is_past_end:
+                raise _build_quote_error(row_number)
+            yield row_number, cells
+    except csv.Error as error:
+        message = f"A cell of row {row_number + 1} exceeds {csv.field_size_limit()} characters"
+        advice = (
+            f"Row {row_number + 1} has a very long cell, or a quotation mark that never closes."
+        )
+        raise ApiError(422, "spreadsheet_invalid", message, {"file": advice}) from error
 
 
 def _build_quote_error(row_number: int) -> ApiError:
@@ -127,6 +130,9 @@ def _build_quote_error(row_number: int) -> ApiError:
 
 def _clean_rows(records: Iterator[tuple[int, Sequence[Cell]]]) -> Iterator[Row]:
     for row_number, cells in records:
+        # A sheet whose whole columns are formatted is saved with a million empty rows.
+        if cells.count("") == len(cells):
+            continue
         if any(cells[MAX_COLUMN_COUNT:]):
             raise ApiError(422, "too_many_columns", f"Row {row_number} exceeds {MAX_COLUMN_COUNT}")
         cleaned = [

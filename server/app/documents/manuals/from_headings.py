@@ -1,6 +1,7 @@
 """Finds where sections start from the headings of a manual's pages."""
 
 import math
+import re
 import statistics
 from collections import Counter, defaultdict
 from dataclasses import replace
@@ -9,6 +10,7 @@ from app.documents.manuals.heading_text import normalize_title
 from app.documents.manuals.headings import HEADER_ZONE_RATIO, LARGE_FONT_RATIO, Heading, ManualPages
 from app.documents.manuals.section_start import SectionStart
 
+CHAPTER_NUMBER = re.compile(r"^(?:section|chapter|part) (?:\d+|[IVX]+)\W+(?=\w)", re.I)
 MIN_SECTION_COUNT = 3
 MAX_MEAN_SECTION_PAGE_COUNT = 12
 FONT_SIZE_TOLERANCE = 0.3
@@ -146,6 +148,6 @@ def _assign_categories(starts: list[SectionStart]) -> list[SectionStart]:
     categorized_starts = []
     for start in starts:
         if start.is_divider and start.page > 1:
-            category = start.title
+            category = CHAPTER_NUMBER.sub("", start.title)
         categorized_starts.append(replace(start, category=category))
     return categorized_starts

@@ -10,7 +10,10 @@ UnsearchableReason = Literal["scanned", "garbled", "picture"]
 
 class PdfModel(BaseModel):
     model_config = ConfigDict(
-        alias_generator=to_camel, validate_by_name=True, serialize_by_alias=True
+        alias_generator=to_camel,
+        validate_by_name=True,
+        serialize_by_alias=True,
+        allow_inf_nan=False,
     )
 
 
