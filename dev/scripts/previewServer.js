@@ -3,7 +3,6 @@ const path = require('node:path');
 const { startHttpProcess } = require('./httpProcess');
 const { PROJECT_DIRECTORY } = require('./settings');
 
-const BUNDLE_PATH = '/dev/index.bundle?platform=web&dev=true';
 const PDFJS_DIRECTORY = 'node_modules/pdfjs-dist';
 
 const SOURCES_BY_PUBLIC_PATH = {
@@ -17,7 +16,7 @@ const SOURCES_BY_PUBLIC_PATH = {
   'vendor/pdfjs/wasm': `${PDFJS_DIRECTORY}/wasm`,
 };
 
-function buildPublicDirectory(outputDirectory, apiUrl) {
+function buildPublicDirectory(outputDirectory, settings) {
   for (const [publicPath, source] of Object.entries(SOURCES_BY_PUBLIC_PATH)) {
     fs.cpSync(
       path.join(PROJECT_DIRECTORY, source),
@@ -27,19 +26,21 @@ function buildPublicDirectory(outputDirectory, apiUrl) {
   }
   fs.writeFileSync(
     path.join(outputDirectory, 'settings.json'),
-    JSON.stringify({ apiUrl, bundlePath: BUNDLE_PATH }),
+    JSON.stringify(settings),
   );
 }
 
 /**
  * Starts the Metro server that serves both the preview and the phones. With
  * `isForTests` it listens on localhost only, watches no files and logs only errors.
+ * With `isProduction` the preview uses the production builds of its libraries.
  */
-async function startPreviewServer({ port, apiUrl, isForTests = false }) {
+async function startPreviewServer({ port, apiUrl, isForTests = false, isProduction = false }) {
+  const bundlePath = `/dev/index.bundle?platform=web&dev=${!isProduction}`;
   const url = `http://localhost:${port}`;
   const publicPath = `.expo/preview-${port}`;
   const publicDirectory = path.join(PROJECT_DIRECTORY, publicPath);
-  buildPublicDirectory(publicDirectory, apiUrl);
+  buildPublicDirectory(publicDirectory, { apiUrl, bundlePath });
 
   const server = await startHttpProcess({
     command: process.execPath,
@@ -47,6 +48,7 @@ async function startPreviewServer({ port, apiUrl, isForTests = false }) {
       require.resolve('expo/bin/cli'),
       ...['start', '--web', '--port', String(port)],
       ...(isForTests ? ['--localhost'] : []),
+      ...(isProduction ? ['--no-dev'] : []),
     ],
     cwd: PROJECT_DIRECTORY,
     env: {
@@ -67,7 +69,7 @@ async function startPreviewServer({ port, apiUrl, isForTests = false }) {
     exited: server.exited,
     /** Compiles the preview, so that the first page load does not wait for it. */
     async buildBundle() {
-      const response = await fetch(url + BUNDLE_PATH);
+      const response = await fetch(url + bundlePath);
       const body = await response.text();
       if (!response.ok) {
         throw new Error(`The preview does not compile: ${body.slice(0, 2000)}`);
