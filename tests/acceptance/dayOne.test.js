@@ -1,5 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { addMember, createOrganization, renderApp } from '../support';
+import {
+  addMember,
+  createOrganization,
+  renderApp,
+  uploadPdf,
+} from '../support';
 import { fillField, pressButton, pressControl } from '../support/interactions';
 import {
   createSplitManual,
@@ -103,6 +108,37 @@ test('a new edition goes live only after its missing section is settled', async 
       { documentId: document.id, firstPage: 4, lastPage: 4 },
     ]),
   );
+});
+
+test('publishing a PDF gives it to members under its new title', async () => {
+  const organization = await createOrganization();
+  const { admin } = organization;
+  const { id } = await uploadPdf(admin, {
+    pageTexts: ['Rehab'],
+    status: 'draft',
+  });
+  await openAsAdmin(admin, 'DocumentManage', { documentId: id });
+
+  await fillField('Title', 'Fireground guide');
+  await pressControl('switch', 'Published');
+  await pressButton('Save');
+
+  await screen.findByText('Saved');
+  const member = await addMember(organization);
+  const { documents } = await member.sendRequest('GET', '/sync');
+  expect(documents).toMatchObject([{ id, title: 'Fireground guide' }]);
+});
+
+test('deleting a PDF returns to the list without it', async () => {
+  const { admin } = await createOrganization();
+  await uploadPdf(admin, { pageTexts: ['Rehab'], title: 'Old manual' });
+  await openAsAdmin(admin, 'Documents');
+  await pressButton(/^Old manual/);
+
+  await pressButton('Delete PDF');
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No PDFs yet')).toBeOnTheScreen();
 });
 
 test('an upload of a truncated PDF names the cause', async () => {

@@ -82,6 +82,18 @@ test('replace a split manual', async ({ page, app }) => {
   await clickButton(page, 'It’s not in this edition');
   await clickButton(page, 'Replace the PDF');
   await app.capture('replacement-confirm');
+  await clickButton(page, 'Cancel');
+  await clickButton(page, 'Back');
+  await clickButton(page, 'Discard edits');
+  await page.getByText(/waiting for your review/).scrollIntoViewIfNeeded();
+  await app.capture('document-replacement-waiting');
+  await clickButton(page, 'Delete PDF');
+  await app.capture('document-in-use');
+  await clickButton(page, 'OK');
+  await app.setApiReachable(false);
+  await clickButton(page, /^Split into protocols/);
+  await expect(page.getByText('The pages did not load')).toBeVisible();
+  await app.capture('split-offline');
 });
 
 test('import medications', async ({ page, app }) => {
