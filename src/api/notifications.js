@@ -1,10 +1,6 @@
 /** @returns {Promise<import('./schema').components['schemas']['NotificationResponse']>} */
-export async function sendNotification(api, { title, body, targetItemId }) {
-  const { data } = await api.post('/notifications', {
-    title,
-    body,
-    targetItemId,
-  });
+export async function sendNotification(api, notification) {
+  const { data } = await api.post('/notifications', notification);
   return data;
 }
 

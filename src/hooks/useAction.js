@@ -3,8 +3,9 @@ import { getErrorText } from '../api/errors';
 import { setFieldErrors } from '../utils/formErrors';
 
 /**
- * Tracks one async action of the user. `run(...args)` never rejects, and is
- * ignored while a run is in progress. `extraTextByCode` is getErrorText's.
+ * Tracks one async action of the user. `run(...args)` resolves to `{result}` or
+ * `{error}`, and is refused while a run is in progress. `extraTextByCode` is
+ * getErrorText's.
  */
 export function useAction(action, extraTextByCode) {
   const [isRunning, setIsRunning] = useState(false);
@@ -14,18 +15,20 @@ export function useAction(action, extraTextByCode) {
 
   const run = async (...args) => {
     if (isRunningRef.current) {
-      return;
+      return { error: new Error('The action is already running') };
     }
     isRunningRef.current = true;
     setIsRunning(true);
     setError(null);
     try {
-      await action(...args);
+      return { result: await action(...args) };
     } catch (actionError) {
       setError(actionError);
+      return { error: actionError };
+    } finally {
+      isRunningRef.current = false;
+      setIsRunning(false);
     }
-    isRunningRef.current = false;
-    setIsRunning(false);
   };
 
   return {

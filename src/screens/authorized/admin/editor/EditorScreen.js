@@ -28,7 +28,7 @@ export function EditorScreen({
       scrollProps={{ ref: editor.scrollRef }}
       footer={
         <>
-          <ErrorNotice message={editor.errorText} />
+          <ErrorNotice message={reload.errorText ?? editor.errorText} />
           <Button
             label={isUploading ? 'Uploading…' : 'Save'}
             disabled={isUploading || editor.hasConflict}

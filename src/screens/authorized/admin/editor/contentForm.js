@@ -3,11 +3,6 @@ import { v4 as createUuid } from 'uuid';
 const LIST_MARKER_PATTERN =
   /^\s*(?:[•◦▪☐□]\s*|(?:[-*]\s+)?\[[ x]?\]\s*|[-*]\s+(?![\d.])|\d+[.)]\s+)/i;
 
-/** react-hook-form rules that refuse blank text with `message`. */
-export const requireText = message => ({
-  validate: text => text.trim() !== '' || message,
-});
-
 const splitEntries = (text, separator) =>
   text
     .split(separator)

@@ -1,7 +1,6 @@
 import { useState } from 'react';
+import { useAction } from '../../../../hooks/useAction';
 import { useApi } from '../../../../hooks/useApi';
-import { getErrorText } from '../../../../api/errors';
-import { showToast } from '../../../../components';
 
 /**
  * Holds the record that a form started from. A sync does not change it, so a
@@ -12,19 +11,10 @@ export function useEditedRecord(getInitialRecord, fetchRecord) {
   const api = useApi();
   const [record, setRecord] = useState(getInitialRecord);
   const [formKey, setFormKey] = useState(0);
-  const [isRunning, setIsRunning] = useState(false);
+  const reload = useAction(async () => {
+    setRecord(await fetchRecord(api, record.id));
+    setFormKey(key => key + 1);
+  });
 
-  async function run() {
-    setIsRunning(true);
-    try {
-      setRecord(await fetchRecord(api, record.id));
-      setFormKey(key => key + 1);
-    } catch (error) {
-      showToast(getErrorText(error), 'error');
-    } finally {
-      setIsRunning(false);
-    }
-  }
-
-  return { record, formKey, reload: { run, isRunning } };
+  return { record, formKey, reload };
 }

@@ -14,7 +14,7 @@ import {
   SPECIALTY_CAPABILITIES,
   TRAUMA_CAPABILITIES,
 } from '../../../../utils/hospitalCapabilities';
-import { requireText } from '../editor/contentForm';
+import { requireText } from '../../../../utils/fieldRules';
 import { AddButton } from '../editor/fields/AddButton';
 import { EntryControls } from '../editor/fields/EntryControls';
 import { useEntryList } from '../editor/fields/useEntryList';

@@ -1,7 +1,8 @@
 import Send from 'lucide-react-native/icons/send';
-import { useMemo } from 'react';
+import { useMemo, useRef } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useSelector } from 'react-redux';
+import { v4 as createUuid } from 'uuid';
 import { sendNotification } from '../../../../api/notifications';
 import {
   Button,
@@ -20,28 +21,17 @@ import { useAdminWrite } from '../../../../hooks/useAdminWrite';
 import { useLeaveAfterSave } from '../../../../hooks/useLeaveAfterSave';
 import { selectContentItems } from '../../../../redux/slices/librarySlice';
 import { selectOrganization } from '../../../../redux/slices/sessionSlice';
-import { getContentType, MODE_LABELS } from '../../../../utils/contentTypes';
 import { requireText } from '../../../../utils/fieldRules';
-import { sortNaturally } from '../../../../utils/naturalSort';
-import { joinDetails } from '../../../../utils/text';
+import { createItemOptions } from '../itemOptions';
 
-function buildTargetOptions(items) {
-  const itemOptions = sortNaturally(items, item => item.title).map(item => ({
-    value: item.id,
-    label: item.title,
-    icon: getContentType(item).icon,
-    description: joinDetails(
-      getContentType(item).label,
-      MODE_LABELS[item.mode],
-      item.status === 'draft' && 'Draft',
-    ),
-  }));
-  return [{ value: null, label: 'No item' }, ...itemOptions];
-}
+const NO_ITEM_OPTION = { value: null, label: 'No item' };
 
 function TargetField({ control }) {
   const items = useSelector(selectContentItems);
-  const options = useMemo(() => buildTargetOptions(items), [items]);
+  const options = useMemo(
+    () => [NO_ITEM_OPTION, ...createItemOptions(items)],
+    [items],
+  );
   const { field, fieldState } = useController({
     control,
     name: 'targetItemId',
@@ -70,8 +60,14 @@ export function SendNotificationScreen({ route }) {
     },
   });
   const { isDirty } = form.formState;
+  // Sending the same text again, after a lost reply, must not notify twice.
+  const idByText = useRef({}).current;
   const send = useFormAction(form, async notification => {
-    await runWrite(api => sendNotification(api, notification));
+    const text = JSON.stringify(notification);
+    idByText[text] ??= createUuid();
+    await runWrite(api =>
+      sendNotification(api, { ...notification, id: idByText[text] }),
+    );
     showToast('Notification sent');
     leave();
   });

@@ -44,7 +44,7 @@ test('drops the concentration of a dose in joules', () => {
 
 test.each([
   [{ dose: '' }, { dose: 'Enter the dose' }],
-  [{ dose: '-1' }, { dose: 'Enter more than 0' }],
+  [{ dose: '-1' }, { dose: 'Enter a number above 0' }],
   [{ maxDose: '1,500' }, { maxDose: 'The comma is unclear. Type 1500 or 1.5' }],
   [{ route: ' ' }, { route: 'Enter the route' }],
   [

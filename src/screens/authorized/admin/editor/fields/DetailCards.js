@@ -5,7 +5,7 @@ import {
   MODE_OPTIONS,
 } from '../../../../../components';
 import { TYPES_BY_MODE } from '../../../../../utils/contentTypes';
-import { requireText } from '../contentForm';
+import { requireText } from '../../../../../utils/fieldRules';
 import { FormSegmentedControl } from './FormChoices';
 
 const isInBothModes = type =>

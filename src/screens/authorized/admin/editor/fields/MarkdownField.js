@@ -100,7 +100,6 @@ export function MarkdownField({ name, label }) {
           <TextField
             label={label}
             multiline
-            numberOfLines={Math.max(field.value.split('\n').length + 2, 5)}
             value={field.value}
             error={fieldState.error?.message}
             onChangeText={field.onChange}

@@ -1,6 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { Button, Card, FormTextField } from '../../../../../components';
-import { createStep, requireText } from '../contentForm';
+import { requireText } from '../../../../../utils/fieldRules';
+import { createStep } from '../contentForm';
 import { EntryControls } from './EntryControls';
 import { ImageField } from './ImageField';
 import { useEntryList } from './useEntryList';
