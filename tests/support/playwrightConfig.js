@@ -39,4 +39,4 @@ const createPlaywrightConfig = (suiteName, projects) => ({
   projects,
 });
 
-module.exports = { createPlaywrightConfig };
+module.exports = { createPlaywrightConfig, findChromium };
