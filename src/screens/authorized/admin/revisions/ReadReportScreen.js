@@ -25,10 +25,10 @@ import {
 } from '../../../../components';
 import { useAdminAction } from '../../../../hooks/useAdminAction';
 import { useApi } from '../../../../hooks/useApi';
-import { useServices } from '../../../../hooks/useServices';
 import { useSyncRefresh } from '../../../../hooks/useSyncRefresh';
 import { formatDateAndTime } from '../../../../utils/dates';
 import { formatCount, joinDetails } from '../../../../utils/text';
+import { useCsvSaver } from '../imports/useCsvSaver';
 import { LoadingState } from './LoadingState';
 import { summarizeReaders } from './ReadProgressCard';
 import { useReadReport } from './useRevisionData';
@@ -119,19 +119,13 @@ function RemindButton({ id, version, unreadCount }) {
 
 function ExportButton({ id, report: { title, version } }) {
   const api = useApi();
-  const { documentPicker } = useServices();
+  const saveCsv = useCsvSaver();
 
   async function exportReport() {
     const baseName = title.replace(/[^\w]+/g, '-').slice(0, 60);
     try {
-      const isSaved = await documentPicker.saveFile({
-        fileName: `read-report-${baseName}-v${version}.csv`,
-        mediaType: 'text/csv',
-        text: await fetchReadReportCsv(api, id, version),
-      });
-      if (isSaved) {
-        showToast('Report saved');
-      }
+      const text = await fetchReadReportCsv(api, id, version);
+      await saveCsv(`read-report-${baseName}-v${version}`, text);
     } catch (error) {
       showToast(getErrorText(error), 'error');
     }
