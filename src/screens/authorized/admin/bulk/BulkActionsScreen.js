@@ -36,7 +36,7 @@ const PENDING_LABELS = {
   held: 'On hold',
 };
 
-function StatusBadge({ item }) {
+function UnpublishedBadge({ item }) {
   const label =
     PENDING_LABELS[item.pendingChange?.status] ??
     (item.status === 'draft' && 'Draft');
@@ -148,7 +148,7 @@ export function BulkActionsScreen({ navigation, route }) {
               type === 'medication' &&
                 formatCount(item.doseRows.length, 'dose'),
             )}
-            trailing={<StatusBadge item={item} />}
+            trailing={<UnpublishedBadge item={item} />}
             isChecked={selectedIds.has(item.id)}
             onChange={() => toggleItem(item.id)}
           />

@@ -38,8 +38,8 @@ function describeMove({ referenceCode, currentPages, pages }) {
   const previousText = formatPages(currentPages);
   const text = pages ? formatPages(pages) : 'No pages';
   return joinDetails(
-    text === previousText ? text : `${text}, was ${previousText.toLowerCase()}`,
     referenceCode,
+    text === previousText ? text : `${text}, was ${previousText.toLowerCase()}`,
   );
 }
 
