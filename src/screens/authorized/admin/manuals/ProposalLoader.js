@@ -1,7 +1,6 @@
-import { Card, Screen } from '../../../../components';
+import { Card, Screen, LoadingState } from '../../../../components';
 import { useServerData } from '../../../../hooks/useServerData';
 import { ExtractionProgress } from '../documents/ExtractionProgress';
-import { LoadingState } from '../revisions/LoadingState';
 
 function LoadedProposal({ fetchProposal, children, ...screenProps }) {
   const { data, error, reload } = useServerData(fetchProposal);

@@ -10,12 +10,12 @@ import {
   RowList,
   Screen,
   SearchField,
+  LoadingState,
 } from '../../../../components';
 import { useServerData } from '../../../../hooks/useServerData';
 import { useSyncRefresh } from '../../../../hooks/useSyncRefresh';
 import { selectOrganization } from '../../../../redux/slices/sessionSlice';
 import { formatCount } from '../../../../utils/text';
-import { LoadingState } from '../revisions/LoadingState';
 import { InviteCodeCard } from './InviteCodeCard';
 import { InviteSheet } from './InviteSheet';
 import { MemberRow } from './MemberRow';

@@ -1,12 +1,17 @@
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import { fetchDeletedItems } from '../../../../api/revisions';
-import { EmptyState, ListRow, RowList, Screen } from '../../../../components';
+import {
+  EmptyState,
+  ListRow,
+  RowList,
+  Screen,
+  LoadingState,
+} from '../../../../components';
 import { useServerData } from '../../../../hooks/useServerData';
 import { useSyncRefresh } from '../../../../hooks/useSyncRefresh';
 import { getContentType } from '../../../../utils/contentTypes';
 import { formatDate } from '../../../../utils/dates';
 import { formatCount, joinDetails } from '../../../../utils/text';
-import { LoadingState } from './LoadingState';
 
 export function DeletedItemsScreen({ navigation }) {
   const { data: items, ...loading } = useServerData(fetchDeletedItems);

@@ -22,6 +22,7 @@ import {
   SegmentedControl,
   showToast,
   ThemedText,
+  LoadingState,
 } from '../../../../components';
 import { useAdminAction } from '../../../../hooks/useAdminAction';
 import { useApi } from '../../../../hooks/useApi';
@@ -29,7 +30,6 @@ import { useSyncRefresh } from '../../../../hooks/useSyncRefresh';
 import { formatDateAndTime } from '../../../../utils/dates';
 import { formatCount, joinDetails } from '../../../../utils/text';
 import { useCsvSaver } from '../imports/useCsvSaver';
-import { LoadingState } from './LoadingState';
 import { summarizeReaders } from './ReadProgressCard';
 import { useReadReport } from './useRevisionData';
 

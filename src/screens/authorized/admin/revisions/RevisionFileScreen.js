@@ -1,12 +1,11 @@
 import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
-import { Notice, Screen } from '../../../../components';
+import { Notice, Screen, LoadingState } from '../../../../components';
 import { useServices } from '../../../../hooks/useServices';
 import { useTheme } from '../../../../hooks/useTheme';
 import { downloadRevisionFile } from '../../../../redux/revisionThunks';
 import { selectDocument } from '../../../../redux/slices/librarySlice';
-import { LoadingState } from './LoadingState';
 
 /** Route params: `{documentId, sha256, title, page?}` of a PDF that a version names. */
 export function RevisionFileScreen({ route }) {

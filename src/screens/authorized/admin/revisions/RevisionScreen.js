@@ -1,9 +1,14 @@
 import { useState } from 'react';
-import { Card, Notice, Screen, SelectField } from '../../../../components';
+import {
+  Card,
+  Notice,
+  Screen,
+  SelectField,
+  LoadingState,
+} from '../../../../components';
 import { joinDetails } from '../../../../utils/text';
 import { ChangeNoteCard } from '../../changes/ChangeNoteCard';
 import { VersionComparison } from '../../changes/comparison/VersionComparison';
-import { LoadingState } from './LoadingState';
 import { ReadProgressCard } from './ReadProgressCard';
 import { RestoreButton } from './RestoreButton';
 import { formatPeriod } from './revisionPeriods';

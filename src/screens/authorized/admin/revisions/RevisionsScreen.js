@@ -9,12 +9,12 @@ import {
   Notice,
   RowList,
   Screen,
+  LoadingState,
 } from '../../../../components';
 import { useServices } from '../../../../hooks/useServices';
 import { useSyncRefresh } from '../../../../hooks/useSyncRefresh';
 import { selectContentItem } from '../../../../redux/slices/librarySlice';
 import { formatDate } from '../../../../utils/dates';
-import { LoadingState } from './LoadingState';
 import { listRevisionsInForce } from './revisionPeriods';
 import { TimelineRow } from './TimelineRow';
 import { useRevisions } from './useRevisionData';

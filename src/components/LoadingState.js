@@ -1,6 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { getErrorText } from '../../../../api/errors';
-import { EmptyState, LoadingCards } from '../../../../components';
+import { getErrorText } from '../api/errors';
+import { EmptyState } from './EmptyState';
+import { LoadingCards } from './LoadingCards';
 
 /** Stands for useServerData's `data` while it loads, or after loading failed. */
 export function LoadingState({ errorTitle, error, reload }) {
