@@ -19,21 +19,23 @@ const isShort = term => term.length <= 2 || isNumber(term);
 export function splitWords(query) {
   const text = query.slice(0, MAX_QUERY_LENGTH);
   const words = [];
-  tokenize(text, MAX_TERM_COUNT).forEach((token, index, tokens) => {
-    const previous = tokens[index - 1];
-    const isContinuation =
-      previous &&
-      ((isNumber(previous.term) && UNITS.has(token.term)) ||
-        (!/\s/.test(text.slice(previous.end, token.start)) &&
-          (isShort(previous.term) || isShort(token.term))));
-    if (isContinuation) {
-      const word = words[words.length - 1];
-      word.name += ` ${token.term}`;
-      word.end = token.end;
-    } else {
-      words.push({ name: token.term, start: token.start, end: token.end });
-    }
-  });
+  tokenize(text, { lastIndex: MAX_TERM_COUNT - 1 }).forEach(
+    (token, index, tokens) => {
+      const previous = tokens[index - 1];
+      const isContinuation =
+        previous &&
+        ((isNumber(previous.term) && UNITS.has(token.term)) ||
+          (!/\s/.test(text.slice(previous.end, token.start)) &&
+            (isShort(previous.term) || isShort(token.term))));
+      if (isContinuation) {
+        const word = words[words.length - 1];
+        word.name += ` ${token.term}`;
+        word.end = token.end;
+      } else {
+        words.push({ name: token.term, start: token.start, end: token.end });
+      }
+    },
+  );
   return words;
 }
 

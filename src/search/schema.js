@@ -1,5 +1,5 @@
 /** Increment when the tables or the normalization change; the index is then rebuilt. */
-const FORMAT_VERSION = 5;
+const FORMAT_VERSION = 6;
 
 // An entry is one record (`page` is null) or one PDF page. `entry_text` shares
 // its rowid, and holds normalized terms beside the original `text`. The ascii

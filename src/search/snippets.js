@@ -8,7 +8,7 @@ export const BLOCK_SEPARATOR = '\u2029';
 const LEADING_CHARACTER_COUNT = 18;
 const TRAILING_CHARACTER_COUNT = 36;
 const MAX_EXTENSION_WORD_COUNT = 6;
-const CONTEXT_CHARACTER_COUNT = 400;
+const CONTEXT_CHARACTER_COUNT = 160;
 // A cut next to one of these would change a dose: "0.1 mg" from "0.1 mg / kg".
 const QUANTITY_PART_PATTERN =
   /[\d¼-¾]|^(to|per|or|not|no|[<>≤≥=/×x–-]|\/?(mg|mcg|g|ml|meq|kg|min|units?)(\/.*)?)$/i;
@@ -45,8 +45,9 @@ function takeWords(words, characterCount) {
 }
 
 function getTextBefore(text, offset) {
+  const contextStart = text.lastIndexOf(' ', offset - CONTEXT_CHARACTER_COUNT);
   const context = text
-    .slice(Math.max(0, offset - CONTEXT_CHARACTER_COUNT), offset)
+    .slice(Math.max(0, contextStart), offset)
     .split(BLOCK_SEPARATOR)
     .pop();
   const lineStart = SENTENCE_LINE_PATTERN.exec(
@@ -62,8 +63,9 @@ function getTextBefore(text, offset) {
 }
 
 function getTextAfter(text, offset) {
+  const contextEnd = text.indexOf(' ', offset + CONTEXT_CHARACTER_COUNT);
   const [context] = text
-    .slice(offset, offset + CONTEXT_CHARACTER_COUNT)
+    .slice(offset, contextEnd < 0 ? undefined : contextEnd)
     .split(BLOCK_SEPARATOR);
   const words = tidyWhitespace(context).trimEnd().split(' ');
   const keptWords = takeWords(words, TRAILING_CHARACTER_COUNT);
@@ -110,9 +112,9 @@ export function buildSnippet(text, match, contextMatcher) {
   if (!match) {
     return markContext(getTextAfter(text.trimStart(), 0));
   }
-  const tokens = tokenize(text, match.lastIndex + 1);
-  const { start } = tokens[match.firstIndex];
-  const { end } = tokens[match.lastIndex];
+  const tokens = tokenize(text, match);
+  const { start } = tokens[0];
+  const { end } = tokens[tokens.length - 1];
   return [
     ...markContext(getTextBefore(text, start)),
     { text: tidyWhitespace(text.slice(start, end)), isMatch: true },

@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import {
   buildIndexedItem,
   createIndexedLibrary,
@@ -59,6 +60,22 @@ test('never cuts through a dose, wherever it falls', async () => {
 
     expect(snippet.replaceAll(dose, '')).not.toMatch(/\d|mg|kg/);
   }
+});
+
+test('marks the matched word after any text', async () => {
+  const unit = fc.oneof(
+    fc.string({ unit: 'binary', maxLength: 1 }),
+    fc.constantFrom(...'ab 1.,’s¼ŀ\u00ad\u0301', '-\n'),
+  );
+
+  await fc.assert(
+    fc.asyncProperty(fc.string({ unit, maxLength: 30 }), async text => {
+      expect(await getSnippet(`${text}; ketamine`, 'ketamine')).toMatch(
+        /\[ketamine\]$/,
+      );
+    }),
+    { numRuns: 50 },
+  );
 });
 
 test('drops Markdown syntax and keeps clinical symbols', async () => {

@@ -5,9 +5,11 @@
  * equals `SpO 2`. A decimal stays whole, so `5 mg` never matches `0.5 mg`.
  */
 
-// Latin, Greek, Cyrillic, combining marks, the soft hyphen and the ligatures.
-const LETTERS =
-  '[a-zA-Z\\u00ad\\u00b5\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u024f\\u0300-\\u036f\\u0386-\\u052f\\u1e00-\\u1eff\\ufb00-\\ufb06]+';
+// Latin, Greek, Cyrillic and the ligatures.
+const LETTER =
+  'a-zA-Z\\u00b5\\u00c0-\\u00d6\\u00d8-\\u00f6\\u00f8-\\u024f\\u0388-\\u0481\\u1e00-\\u1eff\\ufb00-\\ufb06';
+// A soft hyphen or a combining mark continues a word.
+const LETTERS = `[${LETTER}][${LETTER}\\u00ad\\u0300-\\u036f]*`;
 const LINE_END_HYPHEN = ' ?[-\\u00ad\\u2010\\u2011] *\\r?\\n *';
 const NUMBER = '\\d+(?:,\\d{3}(?!\\d))*(?:\\.\\d+)?';
 const SCRIPT_DIGITS =
@@ -42,18 +44,21 @@ function normalizeNumber(text) {
  * compound (`beta-blocker`), so it yields the joined term and both fragments.
  *
  * @param {string} text
- * @param {number} [maxTokenCount] Stops early once this many tokens exist.
+ * @param {{firstIndex: number, lastIndex: number}} [range] Returns only these
+ *   tokens, without the cost of normalizing the others.
  * @returns {{term: string, start: number, end: number, isFragment: boolean}[]}
  */
-export function tokenize(text, maxTokenCount = Infinity) {
+export function tokenize(text, { firstIndex = 0, lastIndex = Infinity } = {}) {
   const tokens = [];
-  const addToken = (term, start, end, isFragment = false) => {
-    if (term) {
-      tokens.push({ term, start, end, isFragment });
+  let tokenIndex = 0;
+  const addToken = (normalize, source, start, end, isFragment = false) => {
+    if (tokenIndex >= firstIndex && tokenIndex <= lastIndex) {
+      tokens.push({ term: normalize(source), start, end, isFragment });
     }
+    tokenIndex += 1;
   };
   TOKEN_PATTERN.lastIndex = 0;
-  while (tokens.length < maxTokenCount) {
+  while (tokenIndex <= lastIndex) {
     const match = TOKEN_PATTERN.exec(text);
     if (!match) {
       break;
@@ -63,17 +68,19 @@ export function tokenize(text, maxTokenCount = Infinity) {
     const start = match.index;
     const end = TOKEN_PATTERN.lastIndex;
     if (continuation) {
-      addToken(foldCharacters(word + continuation), start, end);
-      addToken(foldCharacters(word), start, start + word.length, true);
+      addToken(foldCharacters, word + continuation, start, end);
+      addToken(foldCharacters, word, start, start + word.length, true);
       addToken(
-        foldCharacters(continuation),
+        foldCharacters,
+        continuation,
         end - continuation.length,
         end,
         true,
       );
     } else {
       addToken(
-        word ? foldCharacters(word) : normalizeNumber(match[0]),
+        word ? foldCharacters : normalizeNumber,
+        word ?? match[0],
         start,
         end,
       );
