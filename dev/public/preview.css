@@ -108,3 +108,8 @@ textarea:focus {
   height: 100%;
   object-fit: contain;
 }
+
+/* A multiline input grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
