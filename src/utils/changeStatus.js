@@ -1,4 +1,4 @@
-import { differenceInDays } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import { shallowEqual } from 'react-redux';
 
 /** A change that needs no acknowledgement loses its badge after this long. */

@@ -1,4 +1,6 @@
-import { endOfDay, isAfter, startOfDay } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { isAfter } from 'date-fns/isAfter';
+import { startOfDay } from 'date-fns/startOfDay';
 import { formatDateAndTime } from '../../../../utils/dates';
 
 /** The revisions that were live at any time on the local day of `date`. */
