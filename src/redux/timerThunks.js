@@ -13,10 +13,19 @@ const RECENT_PATIENT_MS = 5 * 60 * 1000;
 export const selectArrestSettings = state =>
   selectOrganization(state)?.settings.arrest ?? null;
 
-/** Whether `patient` was set shortly before the arrest, or set or confirmed during it. */
+/**
+ * False for a patient that was not recent at the start, until it is confirmed
+ * or replaced. The comparison is by equality, so a clock change cannot affect it.
+ */
 export const isPatientOfArrest = (patient, timer) =>
-  patient.setAt >= timer.startedAt - RECENT_PATIENT_MS ||
-  patient.confirmedAt >= timer.startedAt;
+  patient.confirmedAt !== timer.stalePatientConfirmedAt;
+
+function selectStalePatient(state, now) {
+  const patient = selectStoredPatient(state);
+  return patient && Math.abs(now - patient.setAt) > RECENT_PATIENT_MS
+    ? patient
+    : null;
+}
 
 function selectIntervals(state, kind) {
   if (kind === 'incident') {
@@ -34,8 +43,17 @@ function selectIntervals(state, kind) {
  * sync cannot move a running countdown.
  */
 export const startTimer = kind => (dispatch, getState) => {
-  const intervals = selectIntervals(getState(), kind);
-  dispatch(timerStarted({ id: nanoid(), kind, intervals, now: Date.now() }));
+  const now = Date.now();
+  dispatch(
+    timerStarted({
+      id: nanoid(),
+      kind,
+      startedAt: now,
+      intervals: selectIntervals(getState(), kind),
+      stalePatientConfirmedAt:
+        selectStalePatient(getState(), now)?.confirmedAt ?? null,
+    }),
+  );
 };
 
 /**

@@ -11,6 +11,7 @@
  * @property {number} startedAt Epoch milliseconds; every other time is relative to it.
  * @property {Record<string, number>} intervals Seconds, by reminder id.
  * @property {TimerEvent[]} events Oldest first.
+ * @property {number | null} stalePatientConfirmedAt Marks a patient that must be confirmed first.
  * @property {boolean} isMetronomeOn
  * @property {boolean} wasClockChanged
  *

@@ -25,12 +25,9 @@ export const timersSlice = createSlice({
   // `running` holds a Timer by kind. A summary is a Timer with `durationSeconds`.
   initialState: { running: {}, summaries: [] },
   reducers: {
-    timerStarted(state, { payload: { id, kind, intervals, now } }) {
-      state.running[kind] ??= {
-        id,
-        kind,
-        intervals,
-        startedAt: now,
+    timerStarted(state, { payload }) {
+      state.running[payload.kind] ??= {
+        ...payload,
         events: [],
         isMetronomeOn: false,
         wasClockChanged: false,

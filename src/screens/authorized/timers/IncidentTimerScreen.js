@@ -1,8 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Droplets from 'lucide-react-native/icons/droplets';
-import SearchCheck from 'lucide-react-native/icons/search-check';
-import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Users from 'lucide-react-native/icons/users';
 import { useDispatch, useSelector } from 'react-redux';
 import { Notice, SegmentedControl } from '../../../components';
 import {
@@ -29,12 +25,12 @@ function RunningIncident({ timer }) {
   const dispatch = useDispatch();
   const { kind } = timer;
 
-  const renderBenchmark = (type, label, icon) => {
+  const renderBenchmark = (type, label) => {
     const isLogged = Boolean(findLastEvent(timer, type));
     return (
       <LogButton
         variant="secondary"
-        icon={isLogged ? Check : icon}
+        icon={isLogged ? Check : undefined}
         label={label}
         disabled={isLogged}
         onPress={() => dispatch(logEvent(kind, { type, label }))}
@@ -52,12 +48,12 @@ function RunningIncident({ timer }) {
       buttonRows={
         <>
           <ButtonRow>
-            <LogButton icon={Users} label="PAR complete" onPress={logPar} />
-            {renderBenchmark('water', 'Water on the fire', Droplets)}
+            <LogButton label="PAR complete" onPress={logPar} />
+            {renderBenchmark('water', 'Water on the fire')}
           </ButtonRow>
           <ButtonRow>
-            {renderBenchmark('search', 'Primary search clear', SearchCheck)}
-            {renderBenchmark('control', 'Under control', ShieldCheck)}
+            {renderBenchmark('search', 'Primary search clear')}
+            {renderBenchmark('control', 'Under control')}
           </ButtonRow>
         </>
       }

@@ -1,6 +1,6 @@
 import { Fragment, useState } from 'react';
 import { useController } from 'react-hook-form';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Card, Divider, OptionSheet, ThemedText } from '../../../../components';
 import { formatFullRule } from '../../../../components/dose/doseDescriptions';
@@ -36,23 +36,16 @@ const createEntryList = ({ value: entries, onChange }) => {
   };
 };
 
-function RowText({ row, positionText }) {
-  return (
-    <View>
-      <ThemedText variant="overline" color="textMuted">
-        {positionText}
-      </ThemedText>
-      {row.problem ? (
-        <ThemedText variant="secondaryBold" color="danger">
-          {row.problem} Crews see no number at this step.
-        </ThemedText>
-      ) : (
-        <>
-          <ThemedText variant="bodyBold">{formatRowTitle(row)}</ThemedText>
-          <ThemedText variant="secondary">{describeRow(row)}</ThemedText>
-        </>
-      )}
-    </View>
+function RowText({ row }) {
+  return row.problem ? (
+    <ThemedText variant="secondaryBold" color="danger">
+      {row.problem} Crews see no number at this step.
+    </ThemedText>
+  ) : (
+    <>
+      <ThemedText variant="bodyBold">{formatRowTitle(row)}</ThemedText>
+      <ThemedText variant="secondary">{describeRow(row)}</ThemedText>
+    </>
   );
 }
 
@@ -104,15 +97,21 @@ export function RowListCard({
         <Fragment key={`${index}.${rowId}`}>
           {index > 0 && <Divider />}
           <View>
+            <View style={styles.positionRow}>
+              <ThemedText
+                variant="overline"
+                color="textMuted"
+                style={styles.position}
+              >{`${noun} ${index + 1}${index === rowIds.length - 1 ? ' and later' : ''}`}</ThemedText>
+              <EntryControls
+                list={createEntryList(field)}
+                index={index}
+                name={`${population} ${noun} ${index + 1}`}
+                getRemovalMessage={() => ''}
+              />
+            </View>
             <RowText
               row={resolveActionRow(itemsById, protocolId, rowId, action)}
-              positionText={`${noun} ${index + 1}${index === rowIds.length - 1 ? ' and later' : ''}`}
-            />
-            <EntryControls
-              list={createEntryList(field)}
-              index={index}
-              name={`${population} ${noun} ${index + 1}`}
-              getRemovalMessage={() => ''}
             />
           </View>
         </Fragment>
@@ -128,3 +127,8 @@ export function RowListCard({
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  positionRow: { flexDirection: 'row', alignItems: 'center' },
+  position: { flex: 1 },
+});

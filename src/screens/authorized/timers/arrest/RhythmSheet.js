@@ -1,6 +1,7 @@
 import { useDispatch } from 'react-redux';
 import { BottomSheet, Button, FieldRow } from '../../../../components';
 import { rhythmIdentified } from '../../../../redux/slices/timersSlice';
+import { useSingleTapHandler } from '../parts/DoubleTapGuard';
 
 const RHYTHM_ROWS = [
   ['VF', 'Pulseless VT'],
@@ -10,6 +11,10 @@ const RHYTHM_ROWS = [
 /** Adds the finding to the rhythm check that was just logged. */
 export function RhythmSheet({ isVisible, onClose }) {
   const dispatch = useDispatch();
+  const closeWithRhythm = useSingleTapHandler(rhythm => {
+    dispatch(rhythmIdentified({ kind: 'arrest', rhythm }));
+    onClose();
+  });
   return (
     <BottomSheet
       isVisible={isVisible}
@@ -22,15 +27,16 @@ export function RhythmSheet({ isVisible, onClose }) {
             <Button
               key={rhythm}
               label={rhythm}
-              onPress={() => {
-                dispatch(rhythmIdentified({ kind: 'arrest', rhythm }));
-                onClose();
-              }}
+              onPress={() => closeWithRhythm(rhythm)}
             />
           ))}
         </FieldRow>
       ))}
-      <Button variant="secondary" label="Skip" onPress={onClose} />
+      <Button
+        variant="secondary"
+        label="Skip"
+        onPress={() => closeWithRhythm(undefined)}
+      />
     </BottomSheet>
   );
 }

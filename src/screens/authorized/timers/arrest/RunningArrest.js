@@ -23,6 +23,7 @@ import {
 import { formatCount } from '../../../../utils/text';
 import { countEvents, findCurrentRosc } from '../../../../utils/timers';
 import { ClockCard } from '../parts/ClockCard';
+import { useSingleTapHandler } from '../parts/DoubleTapGuard';
 import { ButtonRow, LogButton } from '../parts/LogButton';
 import { RunningTimerScreen } from '../parts/RunningTimerScreen';
 import { formatRowTitle, getNextDose } from './arrestDoses';
@@ -66,14 +67,15 @@ function HeaderActions({ timer, protocol }) {
 
 function OtherEventSheet({ onLog, onClose, ...doseContext }) {
   const options = listOtherEventOptions(doseContext);
+  const logOption = useSingleTapHandler(index =>
+    onLog('other', options[index].label, options[index].detail),
+  );
   return (
     <OptionSheet
       isVisible
       title="Log another event"
       options={options}
-      onSelect={index =>
-        onLog('other', options[index].label, options[index].detail)
-      }
+      onSelect={logOption}
       onClose={onClose}
     />
   );
@@ -88,14 +90,13 @@ export function RunningArrest({ timer }) {
   const closeSheet = () => setOpenSheet(null);
 
   const hasRosc = Boolean(findCurrentRosc(timer));
-  const doseContext = { itemsById, settings, patient };
+  const doseContext = { itemsById, settings, patient, hasRosc };
   const [epinephrine, shock] = ['epinephrine', 'shock'].map(action =>
     getNextDose({
       ...doseContext,
       action,
       givenCount: countEvents(timer, action),
       isPatientUnconfirmed: Boolean(unconfirmedPatient),
-      hasRosc,
     }),
   );
   const epinephrineTitle = epinephrine.doseRow
@@ -103,6 +104,11 @@ export function RunningArrest({ timer }) {
     : 'Epinephrine';
   const shockCount = countEvents(timer, 'shock');
   const shockTitle = `Shock ${shockCount + 1}`;
+
+  // On a small phone the shock's card is out of view.
+  const shockLabel = shock.doseText
+    ? `Shock ${shock.doseText.amountText}`
+    : 'Shock';
 
   // The log takes the text of this render, so no later change can alter it.
   const addEvent = (type, label, detail) =>
@@ -130,6 +136,7 @@ export function RunningArrest({ timer }) {
             <LogButton
               icon={Syringe}
               label="Epi given"
+              disabled={hasRosc}
               onPress={() =>
                 addEvent(
                   'epinephrine',
@@ -140,7 +147,8 @@ export function RunningArrest({ timer }) {
             />
             <LogButton
               icon={Zap}
-              label="Shock"
+              label={shockLabel}
+              disabled={hasRosc}
               onPress={() =>
                 addEvent('shock', shockTitle, shock.doseText?.summaryText)
               }

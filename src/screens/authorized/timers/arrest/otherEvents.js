@@ -61,10 +61,15 @@ function listDrugNames(itemsById) {
  * OptionSheet options, each with the `detail` to log. There is no free text,
  * so a summary cannot hold a patient's identity.
  */
-export function listOtherEventOptions({ itemsById, settings, patient }) {
+export function listOtherEventOptions({
+  itemsById,
+  settings,
+  patient,
+  hasRosc,
+}) {
   return [
     ...PROCEDURES,
-    ...(settings && patient
+    ...(settings && patient && !hasRosc
       ? listProtocolDoses(itemsById, settings, patient)
       : []),
     ...[...listDrugNames(itemsById), 'Another drug'].map(label => ({

@@ -1,25 +1,19 @@
-import { useRef } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../../components';
 import { useServices } from '../../../../hooks/useServices';
 import { spacing } from '../../../../styles';
+import { useSingleTapHandler } from './DoubleTapGuard';
 
-const DOUBLE_TAP_MS = 700;
 const LARGE_FONT_SCALE = 1.3;
 
 /** A button that changes the log. It ignores a double tap, which would skip a step of a dose list. */
 export function LogButton({ icon, onPress, ...buttonProps }) {
   const { haptics } = useServices();
   const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
-  const lastPressTimeRef = useRef(0);
-
-  function handlePress() {
-    if (Math.abs(Date.now() - lastPressTimeRef.current) >= DOUBLE_TAP_MS) {
-      lastPressTimeRef.current = Date.now();
-      haptics.vibrate('tick');
-      onPress();
-    }
-  }
+  const handlePress = useSingleTapHandler(() => {
+    haptics.vibrate('tick');
+    onPress();
+  });
 
   return (
     <Button

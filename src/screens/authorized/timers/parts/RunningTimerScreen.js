@@ -15,6 +15,7 @@ import {
   formatDuration,
 } from '../../../../utils/timerText';
 import { AlertsOffNotice } from './AlertsOffNotice';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { EventLog } from './EventLog';
 import { ButtonRow, LogButton } from './LogButton';
 
@@ -35,10 +36,11 @@ export function RunningTimerScreen({
   const { id, kind, events } = timer;
   const lastEvent = events.at(-1);
   // The log can be out of view, so the header confirms each tap.
-  const lastEventText =
+  const lastEventText = lastEvent && `Logged: ${lastEvent.label}`;
+  useAnnouncement(
     lastEvent &&
-    `Last: ${lastEvent.label} at ${formatDuration(lastEvent.elapsedSeconds)}`;
-  useAnnouncement(lastEventText);
+      `${lastEventText} at ${formatDuration(lastEvent.elapsedSeconds)}`,
+  );
 
   function endTimer() {
     dispatch(timerEnded({ kind, now: Date.now() }));
@@ -46,52 +48,56 @@ export function RunningTimerScreen({
   }
 
   return (
-    <Screen
-      title={TIMER_KINDS[kind].title}
-      subtitle={lastEventText ?? `Started ${formatRecentTime(timer.startedAt)}`}
-      footer={
-        <>
-          {buttonRows}
-          <ButtonRow>
-            <LogButton
-              variant="secondary"
-              icon={Undo2}
-              label="Undo"
-              aria-label={lastEvent ? `Undo ${lastEvent.label}` : 'Undo'}
-              disabled={!lastEvent}
-              onPress={() => dispatch(lastEventRemoved({ kind }))}
-            />
-            {mainButton}
-            <Button
-              variant="secondary"
-              label="End"
-              onPress={() => setIsEnding(true)}
-            />
-          </ButtonRow>
-        </>
-      }
-      {...screenProps}
-    >
-      {children}
-      {timer.wasClockChanged && <Notice message={CLOCK_CHANGE_MESSAGE} />}
-      <EventLog
-        timer={timer}
-        events={[
-          { label: 'Timer started', elapsedSeconds: 0 },
-          ...events,
-        ].reverse()}
-      />
-      <AlertsOffNotice />
-      <ConfirmSheet
-        isVisible={isEnding}
-        title="End the timer?"
-        message="The clock and its reminders stop, and nothing more can be logged. The summary stays on this phone for 24 hours."
-        confirmLabel="End timer"
-        cancelLabel="Keep running"
-        isDestructive
-        onConfirm={endTimer}
-        onClose={() => setIsEnding(false)}
-      />
-    </Screen>
+    <DoubleTapGuard>
+      <Screen
+        title={TIMER_KINDS[kind].title}
+        subtitle={
+          lastEventText ?? `Started ${formatRecentTime(timer.startedAt)}`
+        }
+        footer={
+          <>
+            {buttonRows}
+            <ButtonRow>
+              <LogButton
+                variant="secondary"
+                icon={Undo2}
+                label="Undo"
+                aria-label={lastEvent ? `Undo ${lastEvent.label}` : 'Undo'}
+                disabled={!lastEvent}
+                onPress={() => dispatch(lastEventRemoved({ kind }))}
+              />
+              {mainButton}
+              <Button
+                variant="secondary"
+                label="End"
+                onPress={() => setIsEnding(true)}
+              />
+            </ButtonRow>
+          </>
+        }
+        {...screenProps}
+      >
+        {children}
+        {timer.wasClockChanged && <Notice message={CLOCK_CHANGE_MESSAGE} />}
+        <EventLog
+          timer={timer}
+          events={[
+            { label: 'Timer started', elapsedSeconds: 0 },
+            ...events,
+          ].reverse()}
+        />
+        <AlertsOffNotice />
+        <ConfirmSheet
+          isVisible={isEnding}
+          title="End the timer?"
+          message="The clock and its reminders stop, and nothing more can be logged. The summary stays on this phone for 24 hours."
+          confirmLabel="End timer"
+          cancelLabel="Keep running"
+          isDestructive
+          onConfirm={endTimer}
+          onClose={() => setIsEnding(false)}
+        />
+      </Screen>
+    </DoubleTapGuard>
   );
 }
