@@ -41,22 +41,24 @@ function formatVolume(doseRow, weightKg, { volumeMl, upperBound }) {
     : formatRange(volumeMl, upperBound?.volumeMl, 'mL');
 }
 
+const formatLimit = (doseRow, limit) =>
+  formatQuantity(limit, getAmountUnit(doseRow));
+
 function listNotes(doseRow, dose) {
-  const formatLimit = limit => formatQuantity(limit, getAmountUnit(doseRow));
   const upperDose = dose.upperBound ?? dose;
   const notes = [];
   if (upperDose.isCapped) {
     const subject = dose.isCapped ? 'Dose' : 'Upper end';
     notes.push({
       kind: 'capped',
-      text: `${subject} capped at the ${formatLimit(doseRow.maxDose)} max`,
+      text: `${subject} capped at the ${formatLimit(doseRow, doseRow.maxDose)} max`,
     });
   }
   if (dose.isRaisedToMinimum) {
     const subject = upperDose.isRaisedToMinimum ? 'Dose' : 'Lower end';
     notes.push({
       kind: 'raised',
-      text: `${subject} raised to minimum, ${formatLimit(doseRow.minDose)}`,
+      text: `${subject} raised to minimum, ${formatLimit(doseRow, doseRow.minDose)}`,
     });
   }
   const volumeMl = getDoseUnit(doseRow) === 'mL' ? dose.amount : dose.volumeMl;
@@ -116,7 +118,7 @@ export function formatDoseDripRate(doseRow, weightKg, dropFactor) {
 /** The steps from the rule to the volume, one line each, before rounding. */
 export function formatDoseFormula(doseRow, weightKg) {
   const { dosePerKg, isPerMinute } = doseRow;
-  const { amountText, volumeText } = formatDose(doseRow, weightKg);
+  const { volumeText } = formatDose(doseRow, weightKg);
   const exactDoses = calculateExactDoses(doseRow, weightKg);
   const formatAmounts = field => {
     const [lowerAmount, upperAmount] = exactDoses.map(exactDose =>
@@ -130,9 +132,10 @@ export function formatDoseFormula(doseRow, weightKg) {
     ? `${ruleText} × ${formatFormulaWeight(weightKg)} = ${formatAmounts('ruleAmount')}`
     : `Fixed dose: ${ruleText}`;
   if (exactDoses.some(exactDose => exactDose.isCapped)) {
-    amountLine += `, capped at ${amountText}`;
-  } else if (exactDoses.some(exactDose => exactDose.isRaisedToMinimum)) {
-    amountLine += `, raised to ${amountText}`;
+    amountLine += `, capped at ${formatLimit(doseRow, doseRow.maxDose)}`;
+  }
+  if (exactDoses.some(exactDose => exactDose.isRaisedToMinimum)) {
+    amountLine += `, raised to ${formatLimit(doseRow, doseRow.minDose)}`;
   }
   if (volumeText === null) {
     return [amountLine];

@@ -8,6 +8,7 @@ import {
   parseWeight,
   roundToPlaces,
 } from '../calculators';
+import { usePatient } from './usePatient';
 
 /** State that is discarded when `patient` is replaced, cleared or expires. */
 export function usePatientScopedState(patient, initialValue) {
@@ -21,6 +22,12 @@ export function usePatientScopedState(patient, initialValue) {
     isCurrent ? state.value : initialValue,
     value => setState({ patientKey, value }),
   ];
+}
+
+/** State for examination findings. Unlike a weight, they outlast the patient's expiry. */
+export function usePatientFindings(initialValue) {
+  const { patient, expiredPatient } = usePatient();
+  return usePatientScopedState(patient ?? expiredPatient, initialValue);
 }
 
 /**

@@ -1,3 +1,5 @@
+const STALE_RUN_AGE_MS = 8 * 60 * 60 * 1000;
+
 /**
  * A run copies the checklist, so later edits do not change it.
  *
@@ -52,3 +54,7 @@ export function canUncheckItem(run, itemId) {
     ? run.checkedItemIds[run.checkedItemIds.length - 1] === itemId
     : isItemChecked(run, itemId);
 }
+
+/** True for a run that an earlier shift may have left unfinished. */
+export const isRunStale = (run, now) =>
+  run.startedAt !== null && now - run.startedAt >= STALE_RUN_AGE_MS;

@@ -1,7 +1,7 @@
 import { Marked, Tokenizer } from 'marked';
 
 const ITEM_LINK_PREFIX = 'item:';
-const COMPARISON_PATTERN = /^ {0,3}>[ \t]*(=|[-.]?\d)/;
+const COMPARISON_PATTERN = /^ {0,3}>[ \t]*(=|[-.~]?\d|[¼½¾])/;
 
 // In a tokenizer override, undefined means "no match" and false means "use
 // marked's own rule".

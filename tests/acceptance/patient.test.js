@@ -45,8 +45,11 @@ async function setFourYearOld() {
   await pressButton('4 years, 16 kg');
 }
 
-async function enterWeight(weightText, ageText = '', ageUnit = 'yr') {
-  await pressButton('Set patient');
+async function enterWeight(
+  weightText,
+  { ageText = '', ageUnit = 'yr', buttonLabel = 'Set patient' } = {},
+) {
+  await pressButton(buttonLabel);
   await pressButton('Adult or known weight');
   await fillField('Weight', weightText);
   await fillField('Age (optional)', ageText);
@@ -77,6 +80,27 @@ describe('setting the patient', () => {
     expect(screen.getByText(CHILD_VOLUME_TEXT)).toBeOnTheScreen();
   });
 
+  test('a screen reader gets the dose from the chip’s label', async () => {
+    await openSeizureProtocol();
+
+    await setFourYearOld();
+
+    expect(screen.getByLabelText(/Give 3\.2 mg \(0\.64 mL/)).toBeOnTheScreen();
+  });
+
+  test('a new patient starts with no burned area', async () => {
+    const { device } = await openSeizureProtocol();
+    await enterWeight('90');
+    await device.navigate('Tool', { toolId: 'burn' });
+    await pressControl('checkbox', 'Trunk, front');
+    await pressButton(/^Patient card/);
+
+    await enterWeight('60', { buttonLabel: 'New patient' });
+    await pressButton('Back');
+
+    expect(await screen.findByText('Tap the burned areas')).toBeOnTheScreen();
+  });
+
   test('an adult’s weight set earlier plays no part in the child’s dose', async () => {
     const { device, showProtocol } = await openSeizureProtocol();
     await enterWeight('90');
@@ -91,7 +115,7 @@ describe('setting the patient', () => {
   test('a weight over twice the estimate for the age needs confirmation', async () => {
     await openSeizureProtocol();
 
-    await enterWeight('35', '4');
+    await enterWeight('35', { ageText: '4' });
 
     expect(screen.queryByText('7 mg')).toBeNull();
     await pressButton('Use 35 kg');
@@ -147,7 +171,7 @@ describe('a row for 1 month and over', () => {
   test('shows a 6-day-old no number, and says who it is for', async () => {
     await openSeizureProtocol({ minAgeMonths: 1 });
 
-    await enterWeight('3.5', '6', 'day');
+    await enterWeight('3.5', { ageText: '6', ageUnit: 'day' });
 
     expect(screen.queryByText('0.7 mg')).toBeNull();
     expect(screen.getByText('Pediatric, 1 month and over')).toBeOnTheScreen();
@@ -204,6 +228,19 @@ describe('the prefilled calculator', () => {
 
     expect(screen.getByText(/^Not for a pediatric patient/)).toBeOnTheScreen();
     expect(screen.queryByLabelText('Result')).toBeNull();
+  });
+
+  test.each([
+    [{ Weight: '16', Age: '30' }, /Check that it fits age 30 years/],
+    [{ Weight: '35', Age: '4' }, /pounds were not typed as kilograms/],
+  ])('warns about a typed %j', async (textsByLabel, expectedWarning) => {
+    await openSeizureProtocol({ minAgeMonths: 1 });
+    await openCalculator();
+
+    await fillField('Weight', textsByLabel.Weight);
+    await fillField('Age', textsByLabel.Age);
+
+    expect(getResultCard().getByText(expectedWarning)).toBeOnTheScreen();
   });
 
   test('says that an edited rule is no longer the agency’s dose', async () => {

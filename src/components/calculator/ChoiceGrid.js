@@ -1,11 +1,8 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ThemedText, Touchable } from '..';
+import { useBalancedRows } from '../../hooks/useBalancedRows';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, sizes, spacing } from '../../styles';
-import { splitIntoRows } from '../../utils/splitIntoRows';
-
-// The screen's gutters plus a card's padding.
-const HORIZONTAL_INSET = 4 * spacing.lg;
 
 function ChoiceTile({ option, isSelected, isRadio, isDense, onPress }) {
   const { colors } = useTheme();
@@ -67,14 +64,7 @@ export function ChoiceGrid({
   isDense = false,
   onSelect,
 }) {
-  const { width, fontScale } = useWindowDimensions();
-  const fittingColumnCount = Math.floor(
-    (width - HORIZONTAL_INSET + spacing.sm) /
-      (minTileWidth * fontScale + spacing.sm),
-  );
-  const columnCount = Math.max(1, Math.min(maxColumnCount, fittingColumnCount));
-  const rowCount = Math.ceil(options.length / columnCount);
-  const rowLength = Math.ceil(options.length / rowCount);
+  const rows = useBalancedRows(options, minTileWidth, maxColumnCount);
   const isRadio = value !== undefined;
 
   return (
@@ -83,7 +73,7 @@ export function ChoiceGrid({
       aria-label={label}
       style={styles.grid}
     >
-      {splitIntoRows(options, rowLength).map((rowOptions, rowIndex) => (
+      {rows.map((rowOptions, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {rowOptions.map(option => (
             <ChoiceTile

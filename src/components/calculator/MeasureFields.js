@@ -1,8 +1,14 @@
-import { StyleSheet, View } from 'react-native';
-import { FieldRow, SegmentedControl } from '..';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { SegmentedControl } from '..';
 import { formatKilograms, formatPounds } from '../../calculators';
 import { sizes, spacing } from '../../styles';
 import { NumberField } from './NumberField';
+
+const MIN_INPUT_WIDTH = 96;
+// Three touch targets and the control's padding.
+const MIN_UNIT_CONTROL_WIDTH = 3 * sizes.touchTarget + spacing.xs;
+// At this scale the two already stack on a phone, and each still fits its width.
+const MAX_WIDTH_SCALE = 1.7;
 
 const WEIGHT_UNITS = [
   { value: 'kg', label: 'kg' },
@@ -15,21 +21,28 @@ const AGE_UNITS = [
 ];
 
 /** A unit selector that lines up with the field beside it. */
-export function UnitControl(controlProps) {
+export function UnitControl({ style, ...controlProps }) {
   return (
-    <View style={styles.unitCell}>
+    <View style={[styles.unitCell, style]}>
       <SegmentedControl {...controlProps} style={styles.unitControl} />
     </View>
   );
 }
 
 function MeasureField({ input, unitLabel, units, isOptional, ...fieldProps }) {
+  const { fontScale } = useWindowDimensions();
+  const getCellStyle = minWidth => ({
+    flex: 1,
+    minWidth: minWidth * Math.min(fontScale, MAX_WIDTH_SCALE),
+  });
   return (
-    <FieldRow>
+    <View style={styles.row}>
       <NumberField
         value={input.text}
+        unit={units.find(unit => unit.value === input.unit).label}
         error={isOptional && input.text.trim() === '' ? null : input.error}
         onChangeText={input.setText}
+        style={getCellStyle(MIN_INPUT_WIDTH)}
         {...fieldProps}
       />
       <UnitControl
@@ -37,8 +50,9 @@ function MeasureField({ input, unitLabel, units, isOptional, ...fieldProps }) {
         options={units}
         value={input.unit}
         onChange={input.setUnit}
+        style={getCellStyle(MIN_UNIT_CONTROL_WIDTH)}
       />
-    </FieldRow>
+    </View>
   );
 }
 
@@ -51,7 +65,6 @@ export function WeightField({ input, hint, ...fieldProps }) {
     <MeasureField
       input={input}
       label="Weight"
-      unit={input.unit}
       hint={conversionText || hint}
       unitLabel="Weight unit"
       units={WEIGHT_UNITS}
@@ -66,7 +79,6 @@ export function AgeField({ input, ...fieldProps }) {
     <MeasureField
       input={input}
       label="Age"
-      unit={input.unit}
       unitLabel="Age unit"
       units={AGE_UNITS}
       {...fieldProps}
@@ -75,6 +87,7 @@ export function AgeField({ input, ...fieldProps }) {
 }
 
 const styles = StyleSheet.create({
+  row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.md },
   unitCell: { paddingTop: spacing.xs },
   unitControl: { minHeight: sizes.control },
 });

@@ -17,32 +17,14 @@ import { usePatient } from '../../hooks/usePatient';
 import { usePreviousDoseRow } from '../../hooks/usePreviousDoseRow';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, spacing } from '../../styles';
+import { bindUnits } from '../../utils/quantityText';
 import { AddAgeButton } from '../patient/AddAgeButton';
+import { ChipFigures } from './ChipFigures';
 import { DoseChangeNotice } from './DoseChangeNotice';
 import { DoseChipTitle } from './DoseChipTitle';
 import { formatMismatch, UNSUPPORTED_DOSE_MESSAGE } from './doseDescriptions';
 
 const joinParts = (...parts) => parts.filter(Boolean).join(' · ');
-
-/** The patient's dose, or the rule itself when there is no patient. */
-export function ChipFigures({ amountText, preparationText }) {
-  return (
-    <View style={styles.doseColumn}>
-      <ThemedText variant="dose" color="doseText" style={styles.figure}>
-        {amountText}
-      </ThemedText>
-      {preparationText ? (
-        <ThemedText
-          variant="secondaryBold"
-          color="doseText"
-          style={styles.figure}
-        >
-          {preparationText}
-        </ThemedText>
-      ) : null}
-    </View>
-  );
-}
 
 function ChipBody({
   medication,
@@ -69,17 +51,27 @@ function ChipBody({
     !doseText && formatDoseCriteria(doseRow),
     showsIndication && doseRow.indication,
   );
+  const mismatchText = isExcluded && formatMismatch(doseRow, patient);
   const warnings = [
     ...(doseText ? doseText.notes.map(({ text }) => text) : []),
     applicability === 'ageRequired' && 'This dose depends on age',
     expiredPatient && 'Confirm the patient to see the dose',
   ].filter(Boolean);
+  // Exploring by touch reaches only the pressable, so its label has the outcome.
+  const accessibilityLabel = [
+    `Calculate ${medication.title} ${formatRoute(doseRow.route)}, ${formatDoseCriteria(doseRow)}, ${ruleText}`,
+    doseText && `Give ${doseText.summaryText}`,
+    mismatchText,
+    ...(doseText ? [] : warnings),
+  ]
+    .filter(Boolean)
+    .join('. ');
 
   return (
     <View style={styles.chip}>
       {/* Lies under the content, because the name is a pressable of its own. */}
       <Touchable
-        aria-label={`Calculate ${medication.title} ${formatRoute(doseRow.route)}, ${formatDoseCriteria(doseRow)}, ${ruleText}`}
+        aria-label={accessibilityLabel}
         onPress={() =>
           navigation.navigate('Tool', {
             toolId: 'dose',
@@ -102,7 +94,7 @@ function ChipBody({
           {ruleDetailText ? (
             <View style={styles.inert}>
               <ThemedText variant="secondary" color="textMuted">
-                {ruleDetailText}
+                {bindUnits(ruleDetailText)}
               </ThemedText>
             </View>
           ) : null}
@@ -114,24 +106,22 @@ function ChipBody({
         {contextText ? (
           <ThemedText
             variant={patient ? 'secondary' : 'secondaryBold'}
-            color={patient ? 'textMuted' : 'text'}
+            color={isExcluded ? 'textMuted' : 'text'}
           >
             {contextText}
           </ThemedText>
         ) : null}
         {isExcluded && (
-          <ThemedText variant="secondaryBold">
-            {formatMismatch(doseRow, patient)}
-          </ThemedText>
+          <ThemedText variant="secondaryBold">{mismatchText}</ThemedText>
         )}
         {warnings.map(warning => (
           <ThemedText key={warning} variant="secondaryBold" color="warning">
-            {warning}
+            {bindUnits(warning)}
           </ThemedText>
         ))}
         {[...new Set([doseRow.note, note])].filter(Boolean).map(noteText => (
           <ThemedText key={noteText} variant="secondary">
-            {noteText}
+            {bindUnits(noteText)}
           </ThemedText>
         ))}
         {badge ? <View style={styles.badge}>{badge}</View> : null}
@@ -195,13 +185,6 @@ const styles = StyleSheet.create({
     flexBasis: 130,
     pointerEvents: 'box-none',
   },
-  doseColumn: {
-    maxWidth: '100%',
-    marginLeft: 'auto',
-    alignItems: 'flex-end',
-    pointerEvents: 'none',
-  },
-  figure: { textAlign: 'right' },
   inert: { pointerEvents: 'none' },
   details: { gap: 2, pointerEvents: 'none' },
   badge: { alignItems: 'flex-start' },

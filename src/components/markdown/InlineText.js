@@ -3,6 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { fonts } from '../../styles';
 import { getLinkedItemId } from '../../utils/markdown';
+import { bindUnits } from '../../utils/quantityText';
 import { ThemedText } from '../ThemedText';
 
 function getEmphasisFont({ isBold, isItalic }) {
@@ -56,7 +57,7 @@ function renderTokens(tokens, emphasis) {
       return '\n';
     }
     // Any other syntax shows as typed, so that no character is lost.
-    return token.type === 'escape' ? token.text : token.raw;
+    return token.type === 'escape' ? token.text : bindUnits(token.raw);
   });
 }
 

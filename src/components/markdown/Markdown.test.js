@@ -18,6 +18,7 @@ test.each([
   '>90 kg',
   '> 90 kg',
   '>= 5',
+  '> ½ full',
   '-5 degrees',
   '<b>bold</b> &amp; <script>x()</script>',
   '[max]: 10',

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from '../../hooks/useTheme';
 import { radius, spacing } from '../../styles';
+import { bindUnits } from '../../utils/quantityText';
 import { InlineText } from './InlineText';
 
 const MIN_COLUMN_WIDTH = 48;
@@ -15,7 +16,7 @@ const getPlainText = tokens =>
 /** Fits the column's longest word, so that no drug name or number is split. */
 function getColumnWidth(cells, fontScale) {
   const wordLengths = cells
-    .flatMap(cell => getPlainText(cell.tokens).split(/\s+/))
+    .flatMap(cell => bindUnits(getPlainText(cell.tokens)).split(' '))
     .map(word => word.length);
   return (
     Math.max(MIN_COLUMN_WIDTH, Math.max(...wordLengths) * CHARACTER_WIDTH) *

@@ -4,7 +4,7 @@ import { useDispatch } from 'react-redux';
 import { BottomSheet, Button, ThemedText } from '..';
 import { formatKilograms } from '../../calculators';
 import { useAgeInput } from '../../hooks/usePatientInputs';
-import { setPatient } from '../../redux/slices/patientSlice';
+import { setPatientAge } from '../../redux/slices/patientSlice';
 import { AgeField } from '../calculator/MeasureFields';
 import { PatientEntryButton } from './PatientEntryButton';
 
@@ -12,8 +12,7 @@ function AddAgeSheet({ patient, onClose }) {
   const dispatch = useDispatch();
   const age = useAgeInput(null);
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const { weightKg, weightSource, weightUnit, tapeColor } = patient;
-  const weightEntry = { weightKg, weightSource, weightUnit, tapeColor };
+  const { weightKg } = patient;
 
   return (
     <BottomSheet isVisible title="Patient’s age" onClose={onClose}>
@@ -23,11 +22,9 @@ function AddAgeSheet({ patient, onClose }) {
       <AgeField input={age} isSubmitted={isSubmitted} autoFocus />
       <PatientEntryButton
         label="Use this age"
-        entry={
-          age.value === null ? null : { ...weightEntry, ageMonths: age.value }
-        }
+        entry={age.value === null ? null : { weightKg, ageMonths: age.value }}
         onSubmit={entry => {
-          dispatch(setPatient(entry));
+          dispatch(setPatientAge(entry.ageMonths));
           onClose();
         }}
         onInvalid={() => setIsSubmitted(true)}

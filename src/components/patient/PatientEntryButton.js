@@ -2,18 +2,8 @@ import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import { shallowEqual } from 'react-redux';
 import { Button, Notice } from '..';
-import {
-  estimateWeightFromAge,
-  formatAge,
-  formatKilograms,
-  formatPounds,
-  isWeightPlausible,
-} from '../../calculators';
-
-function formatImplausibleWeight({ weightKg, ageMonths }) {
-  const estimateText = formatKilograms(estimateWeightFromAge(ageMonths));
-  return `${formatKilograms(weightKg)} (${formatPounds(weightKg)}) is far from the usual ${estimateText} at ${formatAge(ageMonths)}. Check the age, and that pounds were not typed as kilograms.`;
-}
+import { formatKilograms, isWeightPlausible } from '../../calculators';
+import { formatImplausibleWeight } from './patientText';
 
 /**
  * Submits a typed `entry`, asking first when its weight does not fit its age.

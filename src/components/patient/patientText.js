@@ -1,4 +1,10 @@
-import { formatAge, formatRange } from '../../calculators';
+import {
+  estimateWeightFromAge,
+  formatAge,
+  formatKilograms,
+  formatPounds,
+  formatRange,
+} from '../../calculators';
 
 export const TAPE_WARNING = 'Always verify against current tape.';
 
@@ -19,9 +25,14 @@ export function formatWeightSource({ weightSource, ageMonths, tapeColor }) {
   }
   const sourceText =
     weightSource === 'tape'
-      ? `Estimated from ${tapeColor} on the tape`
+      ? `Estimated from ${tapeColor} zone`
       : 'Known weight';
   return ageMonths === null
     ? sourceText
     : `${sourceText}, age ${formatAge(ageMonths)}`;
+}
+
+export function formatImplausibleWeight({ weightKg, ageMonths }) {
+  const estimateText = formatKilograms(estimateWeightFromAge(ageMonths));
+  return `${formatKilograms(weightKg)} (${formatPounds(weightKg)}) is far from the usual ${estimateText} at ${formatAge(ageMonths)}. Check the age, and that pounds were not typed as kilograms.`;
 }

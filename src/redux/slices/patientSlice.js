@@ -33,6 +33,17 @@ export const patientSlice = createSlice({
         };
       },
     },
+    /** Takes months. The patient stays the same one, and the age decides the population. */
+    setPatientAge: {
+      prepare: addTimestamp,
+      reducer(state, { payload, meta }) {
+        if (state.entry) {
+          state.entry.ageMonths = payload;
+          state.entry.populationOverride = null;
+          state.entry.confirmedAt = meta.timestamp;
+        }
+      },
+    },
     /** Restarts the expiry period. Does nothing without a patient. */
     confirmPatient: {
       prepare: () => addTimestamp(),
@@ -53,8 +64,13 @@ export const patientSlice = createSlice({
   },
 });
 
-export const { setPatient, confirmPatient, overridePopulation, clearPatient } =
-  patientSlice.actions;
+export const {
+  setPatient,
+  setPatientAge,
+  confirmPatient,
+  overridePopulation,
+  clearPatient,
+} = patientSlice.actions;
 
 export const selectPediatricLimits = state =>
   selectOrganization(state)?.settings;
@@ -77,7 +93,9 @@ export const selectStoredPatient = createSelector(
 );
 
 /** A clock that was set back leaves the elapsed time unknown, so that expires too. */
-export function isPatientExpired(patient, now, expiryMs = PATIENT_EXPIRY_MS) {
+export function isPatientExpired(patient, now) {
   const elapsedMs = now - patient.confirmedAt;
-  return elapsedMs >= expiryMs || elapsedMs < -CLOCK_CORRECTION_TOLERANCE_MS;
+  return (
+    elapsedMs >= PATIENT_EXPIRY_MS || elapsedMs < -CLOCK_CORRECTION_TOLERANCE_MS
+  );
 }

@@ -6,6 +6,7 @@ import {
   patientSlice,
   selectStoredPatient,
   setPatient,
+  setPatientAge,
 } from './patientSlice';
 
 const CHILD_ENTRY = { weightSource: 'age', weightKg: 16, ageMonths: 48 };
@@ -33,6 +34,16 @@ test('a new patient keeps neither the age nor the override of the last', () => {
     ageMonths: null,
     population: 'adult',
   });
+});
+
+test('an added age decides the population in place of an override', () => {
+  const patient = selectPatientAfter([
+    setPatient({ weightSource: 'known', weightKg: 45 }),
+    overridePopulation('pediatric'),
+    setPatientAge(20 * 12),
+  ]);
+
+  expect(patient).toMatchObject({ weightKg: 45, population: 'adult' });
 });
 
 test('the organization’s age limit decides the population', () => {

@@ -1,10 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useEffect, useState } from 'react';
 import {
-  Keyboard,
   KeyboardAvoidingView,
-  Platform,
   ScrollView,
   StatusBar,
   StyleSheet,
@@ -14,6 +11,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Svg, { Path } from 'react-native-svg';
 import { IconButton, ThemedText } from '../../components';
+import { useKeyboardVisibility } from '../../hooks/useKeyboardVisibility';
 import { SurfaceContext } from '../../hooks/useSurfaceColor';
 import { useTheme } from '../../hooks/useTheme';
 import { fonts, sizes, spacing } from '../../styles';
@@ -24,20 +22,6 @@ const MIN_FULL_HERO_WINDOW_HEIGHT = 700;
 // The drawing of assets/icon/icon.svg.
 const LOGO_PATH =
   'M47,22h14a8,8 0 0 1 8,8v6h7a8,8 0 0 1 8,7.3l2.8,30a8,8 0 0 1 -8,8.7h-49.6a8,8 0 0 1 -8,-8.7l2.8,-30a8,8 0 0 1 8,-7.3h7v-6a8,8 0 0 1 8,-8zM46,29v7h16v-7zM50,46v9h-9v8h9v9h8v-9h9v-8h-9v-9z';
-
-function useIsKeyboardVisible() {
-  const [isVisible, setIsVisible] = useState(false);
-  useEffect(() => {
-    // Android emits only the "Did" events.
-    const phase = Platform.OS === 'ios' ? 'Will' : 'Did';
-    const subscriptions = [
-      Keyboard.addListener(`keyboard${phase}Show`, () => setIsVisible(true)),
-      Keyboard.addListener(`keyboard${phase}Hide`, () => setIsVisible(false)),
-    ];
-    return () => subscriptions.forEach(subscription => subscription.remove());
-  }, []);
-  return isVisible;
-}
 
 function Logo({ size }) {
   const { colors } = useTheme();
@@ -111,7 +95,7 @@ export function HeroScreen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
-  const isKeyboardVisible = useIsKeyboardVisible();
+  const isKeyboardVisible = useKeyboardVisibility();
   const isShort = useWindowDimensions().height < MIN_FULL_HERO_WINDOW_HEIGHT;
 
   return (

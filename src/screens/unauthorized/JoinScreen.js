@@ -29,7 +29,7 @@ export function JoinScreen({ navigation }) {
       message="Enter the invite code from your admin."
     >
       {wasRemoved && (
-        <Notice message="You were removed from your organization, so its library is no longer on this phone. To rejoin, ask an admin for the current code." />
+        <Notice message="You were removed from your organization or left it, so its library is no longer on this phone. To rejoin, ask an admin for the current code." />
       )}
       <FormTextField
         control={form.control}

@@ -13,6 +13,7 @@ import {
   showToast,
 } from '../../../components';
 import { RemovedItemScreen } from '../../../components/library/RemovedItemScreen';
+import { PatientBar } from '../../../components/patient/PatientBar';
 import { useAction } from '../../../hooks/useAction';
 import { acknowledgeChange } from '../../../redux/pinThunks';
 import { selectContentItem } from '../../../redux/slices/librarySlice';
@@ -74,6 +75,8 @@ function ChangeDetail({ item, isSuperseding, navigation }) {
   const changes = listChanges(item, seenVersion).reverse();
   const requiredChange = changes.find(change => change.requiresAcknowledgement);
   const { icon, noun } = getContentType(item);
+  const showsDoseChips =
+    !baseline && item.doseRows.length + item.medicationLinks.length > 0;
 
   useEffect(() => {
     dispatch(changeSeen({ id, version }));
@@ -86,6 +89,7 @@ function ChangeDetail({ item, isSuperseding, navigation }) {
         item.title,
         baseline && `Version ${baseline.version} to ${version}`,
       )}
+      headerContent={showsDoseChips && <PatientBar />}
       footer={
         needsAcknowledgement && (
           <AcknowledgeButton item={item} onAcknowledged={navigation.goBack} />

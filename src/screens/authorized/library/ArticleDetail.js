@@ -30,15 +30,13 @@ export function ArticleDetail({ item }) {
     scrollToAnchor,
     scrollProps,
   } = useSectionAnchors(anchors.map(anchor => anchor.id));
-  const usesPatient =
-    item.type === 'protocol' || item.medicationLinks.length > 0;
 
   return (
     <ContentScreen
       item={item}
       headerContent={
         <>
-          {usesPatient && <PatientBar showsSetButton />}
+          {item.type === 'protocol' && <PatientBar showsSetButton />}
           {anchors.length >= MIN_JUMP_CHIP_COUNT && (
             <ChipRow>
               {anchors.map(({ id, heading }) => (

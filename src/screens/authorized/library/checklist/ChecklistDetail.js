@@ -1,38 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check';
 import { useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import {
-  Button,
-  ConfirmSheet,
   ListRow,
   Notice,
   RowGroup,
   RowList,
   showToast,
 } from '../../../../components';
+import { useNow } from '../../../../hooks/useNow';
 import { useServices } from '../../../../hooks/useServices';
 import {
   itemChecked,
   itemUnchecked,
   problemCleared,
-  runCompleted,
-  runReset,
   selectActiveRun,
   selectCompletedRuns,
 } from '../../../../redux/slices/checklistRunsSlice';
-import { spacing } from '../../../../styles';
 import {
   canCheckItem,
-  canCompleteRun,
   canUncheckItem,
   createChecklistRun,
   getNextItem,
   isItemChecked,
+  isRunStale,
 } from '../../../../utils/checklistRun';
-import { formatRecentTime } from '../../../../utils/dates';
-import { formatCount, joinDetails } from '../../../../utils/text';
+import { formatDateAndTime, formatRecentTime } from '../../../../utils/dates';
+import { joinDetails } from '../../../../utils/text';
 import { SectionsBody } from '../body/SectionsBody';
 import {
   ContentHistoryRows,
@@ -44,12 +39,33 @@ import { ProgressRow } from '../ProgressRow';
 import { ChecklistItemRow } from './ChecklistItemRow';
 import { ProblemSheet } from './ProblemSheet';
 import { ReferenceRow } from './ReferenceRow';
+import { RunButtons } from './RunButtons';
 
 const FORMAT_LABELS = {
   sequential: 'In order',
   standard: 'Any order',
   reference: 'Reference',
 };
+
+const CLOCK_INTERVAL_MS = 60_000;
+
+function RunNotices({ run, checklist }) {
+  const now = useNow(CLOCK_INTERVAL_MS);
+  return (
+    <>
+      {isRunStale(run, now) && (
+        <Notice
+          message={`These checks were started ${formatDateAndTime(run.startedAt)}. Reset to begin a new run.`}
+        />
+      )}
+      {run.version !== checklist.version && (
+        <Notice
+          message={`This checklist changed after you started. This run keeps version ${run.version}. Reset to use the new one.`}
+        />
+      )}
+    </>
+  );
+}
 
 function PastRunsRow({ checklistId }) {
   const navigation = useNavigation();
@@ -69,44 +85,6 @@ function PastRunsRow({ checklistId }) {
         />
       )}
     </RowGroup>
-  );
-}
-
-function RunButtons({ run }) {
-  const navigation = useNavigation();
-  const dispatch = useDispatch();
-  const [isConfirmingReset, setIsConfirmingReset] = useState(false);
-  return (
-    <View style={styles.buttons}>
-      <Button
-        variant="secondary"
-        label="Reset"
-        disabled={run.startedAt === null}
-        onPress={() => setIsConfirmingReset(true)}
-        style={styles.resetButton}
-      />
-      <Button
-        label="Complete"
-        disabled={!canCompleteRun(run)}
-        onPress={() => {
-          dispatch(runCompleted(run.checklistId));
-          navigation.replace('ChecklistRun', { runId: run.id });
-        }}
-        style={styles.completeButton}
-      />
-      <ConfirmSheet
-        isVisible={isConfirmingReset}
-        isDestructive
-        title="Reset this checklist?"
-        message={`This clears ${formatCount(run.checkedItemIds.length, 'check')} and any problem notes.`}
-        confirmLabel="Reset checklist"
-        onConfirm={() => {
-          setIsConfirmingReset(false);
-          dispatch(runReset(run.checklistId));
-        }}
-        onClose={() => setIsConfirmingReset(false)}
-      />
-    </View>
   );
 }
 
@@ -193,11 +171,7 @@ export function ChecklistDetail({ item: checklist }) {
         header={
           <>
             <ContentNotices item={checklist} />
-            {run.version !== checklist.version && (
-              <Notice
-                message={`This checklist changed after you started. This run keeps version ${run.version}. Reset to use the new one.`}
-              />
-            )}
+            <RunNotices run={run} checklist={checklist} />
           </>
         }
         empty={
@@ -231,9 +205,3 @@ export function ChecklistDetail({ item: checklist }) {
     </ContentScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.md },
-  resetButton: { minWidth: 88 },
-  completeButton: { flex: 1 },
-});

@@ -2,7 +2,6 @@ import { useState } from 'react';
 import {
   BottomSheet,
   Button,
-  ConfirmSheet,
   TextField,
   ThemedText,
 } from '../../../../components';
@@ -24,6 +23,22 @@ export function ProblemSheet({
   const saveNote = () =>
     note.trim() ? onSave(note.trim()) : setError('Say what is wrong.');
 
+  // The same sheet asks: iOS can leave a modal on screen when it closes together
+  // with one that it presented.
+  if (isConfirmingDiscard) {
+    const keepEditing = () => setIsConfirmingDiscard(false);
+    return (
+      <BottomSheet isVisible title="Discard this note?" onClose={keepEditing}>
+        <ThemedText>What you typed will be lost.</ThemedText>
+        <Button variant="danger" label="Discard" onPress={onClose} />
+        <Button
+          variant="secondary"
+          label="Keep editing"
+          onPress={keepEditing}
+        />
+      </BottomSheet>
+    );
+  }
   return (
     <BottomSheet
       isVisible
@@ -57,16 +72,6 @@ export function ProblemSheet({
           setNote(text);
           setError(null);
         }}
-      />
-      <ConfirmSheet
-        isVisible={isConfirmingDiscard}
-        isDestructive
-        title="Discard this note?"
-        message="What you typed will be lost."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        onConfirm={onClose}
-        onClose={() => setIsConfirmingDiscard(false)}
       />
     </BottomSheet>
   );

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   BURN_STARTING_RATES,
@@ -15,6 +14,7 @@ import { Card, SegmentedControl, ThemedText } from '../../../../components';
 import { WeightField } from '../../../../components/calculator/MeasureFields';
 import { usePatient } from '../../../../hooks/usePatient';
 import {
+  usePatientFindings,
   usePatientScopedState,
   useWeightInput,
 } from '../../../../hooks/usePatientInputs';
@@ -122,7 +122,10 @@ export function BurnCalculator({ tool }) {
   const [choices, setChoices] = usePatientScopedState(patient, null);
   const { chart, childAgeYears } = choices ?? getPatientChart(patient);
   // The charts divide the body differently, so each keeps its own marks.
-  const [marksByChart, setMarksByChart] = useState({ adult: {}, child: {} });
+  const [marksByChart, setMarksByChart] = usePatientFindings({
+    adult: {},
+    child: {},
+  });
 
   const ageYears =
     chart === 'adult' ? RULE_OF_NINES_MIN_AGE_YEARS : childAgeYears;

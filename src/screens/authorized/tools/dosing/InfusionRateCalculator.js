@@ -43,11 +43,15 @@ function createResult(
     concentrationPerMl: calculateBagConcentration({ drugMg, volumeMl, unit }),
   };
   const result = createDoseResult({ doseRow, ...doseInput });
-  const [, ...rateFigures] = result.figures;
+  const [, pumpFigure, dripFigure] = result.figures;
   return {
     ...result,
-    figures: rateFigures,
-    summary: { text: rateFigures[0].text, detail: rateFigures[1]?.text },
+    figures: [pumpFigure, dripFigure].filter(Boolean),
+    summary: {
+      ...result.summary,
+      text: pumpFigure.text,
+      detail: [pumpFigure.detail, dripFigure?.text].filter(Boolean).join(' · '),
+    },
     formulaLines: [
       `${formatQuantity(drugMg, 'mg')} ÷ ${formatQuantity(volumeMl, 'mL')} = ${formatConcentration(doseRow)}`,
       ...result.formulaLines,

@@ -68,7 +68,8 @@ export function createDoseResult({
     ].filter(Boolean),
     summary: {
       text: amountText,
-      detail: [preparationText, notices[0]?.message].filter(Boolean).join('. '),
+      detail: preparationText,
+      notice: notices[0],
     },
     notices,
     illustration: renderSyringe(doseRow, dose),

@@ -1,5 +1,6 @@
 import { useSelector } from 'react-redux';
 import {
+  formatAge,
   formatDoseCriteria,
   formatKilograms,
   getPopulation,
@@ -8,8 +9,10 @@ import {
   isInAgeBand,
   isInWeightBand,
   isPresent,
+  isWeightPlausible,
 } from '../../../../calculators';
 import { formatMismatch } from '../../../../components/dose/doseDescriptions';
+import { formatImplausibleWeight } from '../../../../components/patient/patientText';
 import { usePatient } from '../../../../hooks/usePatient';
 import {
   useAgeInput,
@@ -27,8 +30,8 @@ function isExcluded(agencyRow, { weightKg, ageMonths, population }) {
 
 /**
  * The weight and age that the dose calculator needs for `agencyRow` (null for
- * a typed rule), and whether the row applies to them. A typed weight carries
- * no population, so one that suggests the other population only warns.
+ * a typed rule), and whether the row applies to them. A typed weight or age
+ * sets no population, so one that suggests the other population only warns.
  */
 export function useDoseSubject(agencyRow) {
   const { patient } = usePatient();
@@ -48,18 +51,22 @@ export function useDoseSubject(agencyRow) {
     agencyRow && isExcluded(agencyRow, subject)
       ? `${formatMismatch(agencyRow, subject)}. This dose is for: ${formatDoseCriteria(agencyRow)}.`
       : null;
-  const isTyped = !weight.isPrefilled && weight.value !== null;
-  const isOtherPopulation =
-    isTyped &&
-    agencyRow &&
-    getPopulation(subject, limits) !== agencyRow.population;
+  const isWeightTyped = !weight.isPrefilled && weight.value !== null;
+  const isAgeTyped = !age.isPrefilled && age.value !== null;
+  const isTyped = isWeightTyped || isAgeTyped;
   const warnings = [
-    isOtherPopulation &&
-      `This is the ${agencyRow.population} dose. Check that it fits ${formatKilograms(weight.value)}.`,
     isTyped &&
+      agencyRow &&
+      getPopulation(subject, limits) !== agencyRow.population &&
+      `This is the ${agencyRow.population} dose. Check that it fits ${isAgeTyped ? `age ${formatAge(age.value)}` : formatKilograms(weight.value)}.`,
+    isWeightTyped &&
       patient &&
       weight.value !== patient.weightKg &&
       `Not the current patient’s weight of ${formatKilograms(patient.weightKg)}`,
+    isTyped &&
+      weight.value !== null &&
+      !isWeightPlausible(weight.value, age.value) &&
+      formatImplausibleWeight(subject),
   ].filter(Boolean);
 
   return {

@@ -3,9 +3,9 @@ import { Screen, ThemedText } from '../../../../components';
 import { PatientBar } from '../../../../components/patient/PatientBar';
 import { PinButton } from '../../../../components/pins/PinButton';
 import { useAnnouncement } from '../../../../hooks/useAnnouncement';
+import { useKeyboardVisibility } from '../../../../hooks/useKeyboardVisibility';
 import { ResultCard } from './ResultCard';
 import { ResultFooter } from './ResultFooter';
-import { useKeyboardVisibility } from './useKeyboardVisibility';
 
 // In a shorter window the result card starts below the visible area.
 const MIN_TALL_WINDOW_HEIGHT = 780;
@@ -14,7 +14,7 @@ const MIN_TALL_WINDOW_HEIGHT = 780;
  * @typedef {object} CalculatorResult
  * @property {{label: string, text: string, detail?: string}[]} [figures] Drawn in a card after the inputs.
  * @property {string} [figureVariant] A smaller text variant, for long figures.
- * @property {{text: string, detail?: string, badge?: object}} [summary] The footer's text; the first figure by default.
+ * @property {{text: string, detail?: string, badge?: object, notice?: object}} [summary] The footer's text; the first figure by default.
  * @property {{message: string, tone?: string}[]} [notices]
  * @property {React.ReactNode} [illustration]
  * @property {string[]} [formulaLines] The formula with the entered values.

@@ -1,32 +1,42 @@
 import { StyleSheet, View } from 'react-native';
 import { formatInputText, parseDecimal } from '../../../../calculators';
-import {
-  Chip,
-  ChipRow,
-  FieldMessage,
-  ThemedText,
-} from '../../../../components';
+import { Chip, FieldMessage, ThemedText } from '../../../../components';
+import { useBalancedRows } from '../../../../hooks/useBalancedRows';
 import { spacing } from '../../../../styles';
+
+const CHARACTER_WIDTH = 7.5;
+const CHIP_PADDING = 6;
 
 /** One choice among `options` of `{value, label}`. `hint` shows until one is chosen. */
 export function ChoiceChips({ label, options, value, hint, onChange }) {
+  const maxLabelLength = Math.max(
+    ...options.map(option => option.label.length),
+  );
+  const rows = useBalancedRows(
+    options,
+    maxLabelLength * CHARACTER_WIDTH + 2 * CHIP_PADDING,
+  );
   return (
     <View style={styles.container}>
       <ThemedText variant="secondaryBold" color="textMuted">
         {label}
       </ThemedText>
-      <ChipRow wraps role="radiogroup" aria-label={label}>
-        {options.map(option => (
-          <Chip
-            key={option.value}
-            role="radio"
-            label={option.label}
-            isSelected={option.value === value}
-            onPress={() => onChange(option.value)}
-            style={styles.chip}
-          />
+      <View role="radiogroup" aria-label={label} style={styles.container}>
+        {rows.map((rowOptions, rowIndex) => (
+          <View key={rowIndex} style={styles.row}>
+            {rowOptions.map(option => (
+              <Chip
+                key={option.value}
+                role="radio"
+                label={option.label}
+                isSelected={option.value === value}
+                onPress={() => onChange(option.value)}
+                style={styles.chip}
+              />
+            ))}
+          </View>
         ))}
-      </ChipRow>
+      </View>
       {value === null && <FieldMessage hint={hint} />}
     </View>
   );
@@ -45,5 +55,6 @@ export function PresetChips({ field, ...chipProps }) {
 
 const styles = StyleSheet.create({
   container: { gap: spacing.sm },
-  chip: { flexGrow: 1, paddingHorizontal: 10 },
+  row: { flexDirection: 'row', gap: spacing.sm },
+  chip: { flex: 1, paddingHorizontal: CHIP_PADDING },
 });

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Badge, Button, showToast, ThemedText } from '../../../../components';
 import { useServices } from '../../../../hooks/useServices';
 import { spacing } from '../../../../styles';
+import { bindUnits } from '../../../../utils/quantityText';
 
 function ResultSummary({ text, badge, detail }) {
   const isShort = text.length <= 3;
@@ -18,7 +19,7 @@ function ResultSummary({ text, badge, detail }) {
         {badge && <Badge {...badge} />}
         {detail ? (
           <ThemedText variant="secondary" color="textMuted">
-            {detail}
+            {bindUnits(detail)}
           </ThemedText>
         ) : null}
       </View>
@@ -41,6 +42,15 @@ export function ResultFooter({ summary, pendingText, copyText }) {
 
   return (
     <View style={styles.footer}>
+      {summary?.notice && (
+        <ThemedText
+          variant="secondaryBold"
+          color={summary.notice.tone ?? 'warning'}
+          style={styles.notice}
+        >
+          {bindUnits(summary.notice.message)}
+        </ThemedText>
+      )}
       {summary && <ResultSummary {...summary} />}
       {!summary && pendingText ? (
         <ThemedText
@@ -86,6 +96,7 @@ const styles = StyleSheet.create({
     alignItems: 'flex-start',
     gap: 2,
   },
+  notice: { width: '100%' },
   pending: TEXT_CELL,
   button: { flexGrow: 1 },
 });

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import {
   Card,
   Notice,
@@ -7,7 +6,10 @@ import {
 } from '../../../../components';
 import { ChoiceGrid } from '../../../../components/calculator/ChoiceGrid';
 import { usePatient } from '../../../../hooks/usePatient';
-import { usePatientScopedState } from '../../../../hooks/usePatientInputs';
+import {
+  usePatientFindings,
+  usePatientScopedState,
+} from '../../../../hooks/usePatientInputs';
 import { CalculatorScreen } from '../parts/CalculatorScreen';
 
 /**
@@ -25,7 +27,7 @@ import { CalculatorScreen } from '../parts/CalculatorScreen';
 export function ScoreCalculator({ tool }) {
   const { score } = tool;
   const { patient } = usePatient();
-  const [answers, setAnswers] = useState({});
+  const [answers, setAnswers] = usePatientFindings({});
   const [chosenVariant, setVariant] = usePatientScopedState(patient, null);
   const variant = chosenVariant ?? score.getDefaultVariant?.(patient);
   const items = score.listItems(answers, variant);
@@ -70,12 +72,7 @@ export function ScoreCalculator({ tool }) {
             maxColumnCount={4}
             minTileWidth={options.length === 4 ? 74 : 80}
             isDense={options.length > 3}
-            onSelect={value =>
-              setAnswers(currentAnswers => ({
-                ...currentAnswers,
-                [name]: value,
-              }))
-            }
+            onSelect={value => setAnswers({ ...answers, [name]: value })}
           />
         </Card>
       ))}

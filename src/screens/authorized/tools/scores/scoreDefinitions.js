@@ -109,14 +109,15 @@ const APGAR_ITEMS = [
 ];
 
 const APGAR_BANDS = [
-  { maxTotal: 3, label: 'Low, 0–3', tone: 'danger' },
-  { maxTotal: 6, label: 'Moderate, 4–6', tone: 'warning' },
-  { maxTotal: 10, label: 'Reassuring, 7–10', tone: 'success' },
+  { maxTotal: 3, label: 'Low', tone: 'danger' },
+  { maxTotal: 6, label: 'Moderate', tone: 'warning' },
+  { maxTotal: 10, label: 'Reassuring', tone: 'success' },
 ];
 
 export const APGAR_SCORE = {
   title: 'APGAR',
-  source: 'Apgar score (Virginia Apgar). Five items of 0 to 2.',
+  source:
+    'Apgar score (Virginia Apgar). Five items of 0 to 2. Low is 0–3, moderate 4–6, reassuring 7–10.',
   listItems: () => APGAR_ITEMS,
   summarize(answers) {
     const { total } = calculateApgar(answers);
