@@ -19,6 +19,18 @@ CONNECT_TIMEOUT_SECONDS = 5
 POOL_TIMEOUT_SECONDS = 14
 POOL_RECYCLE_SECONDS = 1800
 
+# A machine that loses power closes no socket. Without these settings PostgreSQL would keep its
+# transaction, and the organization's lock, for hours, while other writes filled the pools.
+SESSION_TIMEOUTS = {"idle_in_transaction_session_timeout": "60s", "lock_timeout": "14s"}
+CONNECTION_OPTIONS: dict[str, str | int] = {
+    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
+    # Detect a database host that vanished within 30 seconds, whether idle or mid-statement.
+    "keepalives_idle": 15,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 30_000,
+}
+
 SessionFactory = async_sessionmaker[AsyncSession]
 
 
@@ -40,15 +52,21 @@ def build_engine_url(database_url: str) -> URL:
 
 
 def create_database_engine(settings: Settings) -> AsyncEngine:
+    url = build_engine_url(settings.database_url)
+    # The URL's own options come last, so that they take precedence.
+    server_options = [
+        *(f"-c {name}={value}" for name, value in SESSION_TIMEOUTS.items()),
+        *url.normalized_query.get("options", ()),
+    ]
     return create_async_engine(
-        build_engine_url(settings.database_url),
+        url,
         pool_size=settings.database_pool_size,
         max_overflow=0,
         pool_timeout=POOL_TIMEOUT_SECONDS,
         pool_recycle=POOL_RECYCLE_SECONDS,
         # Statement parameters include door codes and must stay out of exception messages.
         hide_parameters=True,
-        connect_args={"connect_timeout": CONNECT_TIMEOUT_SECONDS},
+        connect_args=CONNECTION_OPTIONS | {"options": " ".join(server_options)},
     )
 
 

@@ -4,6 +4,7 @@ import secrets
 from collections.abc import Awaitable, Callable, Iterator
 from typing import Any
 
+import hypothesis
 import psycopg
 import pytest
 from fastapi import FastAPI
@@ -17,6 +18,16 @@ from app.main import create_app
 from app.settings import Settings
 from tests.builders import Account, create_admin, create_member
 from tests.databases import create_temporary_database
+
+hypothesis.settings.register_profile(
+    "default",
+    derandomize=True,
+    max_examples=20,
+    deadline=None,
+    database=None,
+    suppress_health_check=list(hypothesis.HealthCheck),
+)
+hypothesis.settings.register_profile("exhaustive", max_examples=5000)
 
 
 @pytest.fixture(scope="session")
@@ -121,3 +132,9 @@ def sent_mails(monkeypatch: pytest.MonkeyPatch) -> list[Mail]:
     mails: list[Mail] = []
     monkeypatch.setattr(Mailer, "send_mails_blocking", lambda _, batch: mails.extend(batch))
     return mails
+
+
+@pytest.fixture
+def skip_extraction(monkeypatch: pytest.MonkeyPatch) -> None:
+    """Leave uploads pending, as a server that stops after answering does."""
+    monkeypatch.setattr("app.documents.router.extract_pending_files", lambda _factory: None)

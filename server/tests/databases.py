@@ -4,6 +4,7 @@ import os
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
+from typing import Any
 from uuid import uuid4
 
 import psycopg
@@ -12,6 +13,8 @@ from alembic.config import Config
 from dotenv import dotenv_values
 from psycopg import sql
 from sqlalchemy import make_url
+
+from app.database import Base
 
 SERVER_DIRECTORY = Path(__file__).parent.parent
 DEFAULT_DATABASE_URL = "postgresql://postgres:postgres@localhost:5432/jumpbag"
@@ -47,3 +50,17 @@ def create_temporary_database() -> Iterator[str]:
         yield database_url
     finally:
         execute_maintenance_statement("DROP DATABASE {} WITH (FORCE)", database_name)
+
+
+def read_tables(database: psycopg.Connection[Any]) -> dict[str, set[str]]:
+    """Return every row as text, except the rate limit counters, which count refusals too."""
+    return {
+        name: {
+            row
+            for (row,) in database.execute(
+                sql.SQL("SELECT entry::text FROM {} entry").format(sql.Identifier(name))
+            )
+        }
+        for name in Base.metadata.tables
+        if name != "rate_limit_counters"
+    }

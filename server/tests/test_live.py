@@ -1,47 +1,19 @@
-from contextlib import contextmanager
 from uuid import UUID, uuid4
 
 import pytest
-from fastapi import WebSocketDisconnect
 from fastapi.testclient import TestClient
 
 from app.live.hub import MAXIMUM_QUEUED_MESSAGES, CloseCode, Subscriber
 from app.main import create_app
 from app.organizations.changes import begin_change
-from tests.builders import Account, read_json
-
-
-@contextmanager
-def open_socket(account: Account, client: TestClient | None = None):
-    with (client or account.client).websocket_connect("/live") as socket:
-        socket.send_json({"sessionToken": account.tokens["sessionToken"]})
-        yield socket
-
-
-@contextmanager
-def open_ready_socket(account: Account, client: TestClient | None = None):
-    with open_socket(account, client) as socket:
-        assert socket.receive_json() == {"type": "ready"}
-        yield socket
-
-
-def receive_until_notification(socket) -> list[dict]:
-    messages = [socket.receive_json()]
-    while messages[-1]["type"] != "notification":
-        messages.append(socket.receive_json())
-    return messages
-
-
-def receive_close_code(socket) -> int:
-    try:
-        while True:
-            socket.receive_json()
-    except WebSocketDisconnect as disconnect:
-        return disconnect.code
-
-
-def send_notification(admin: Account) -> dict:
-    return read_json(admin.post("/notifications", json={"title": "Road closed"}))
+from tests.builders import read_json
+from tests.live_builders import (
+    open_ready_socket,
+    open_socket,
+    receive_close_code,
+    receive_until_notification,
+    send_notification,
+)
 
 
 def test_notification_crosses_workers(admin, member, settings):
@@ -107,18 +79,6 @@ def test_sign_out_closes_socket(member):
     with open_ready_socket(member) as socket:
         member.post("/auth/logout", json={"refreshToken": member.tokens["refreshToken"]})
         assert receive_close_code(socket) == CloseCode.TOKEN_INVALID
-
-
-def test_events_resume_after_database_connection_is_lost(admin, member, database):
-    with open_ready_socket(member) as socket:
-        database.execute(
-            "SELECT pg_terminate_backend(pid) FROM pg_stat_activity"
-            " WHERE datname = current_database() AND application_name = 'jumpbag_listener'"
-        )
-        assert receive_close_code(socket) == CloseCode.TRY_AGAIN_LATER
-    with open_ready_socket(member) as socket:
-        notification = send_notification(admin)
-        assert receive_until_notification(socket)[-1]["notification"] == notification
 
 
 def test_queue_of_stalled_client_is_bounded():

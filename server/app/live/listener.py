@@ -7,7 +7,7 @@ from typing import Literal
 import psycopg
 from psycopg import sql
 
-from app.database import CONNECT_TIMEOUT_SECONDS, SessionFactory, build_engine_url
+from app.database import CONNECTION_OPTIONS, SessionFactory, build_engine_url
 from app.live.events import (
     EVENT_ADAPTER,
     EVENT_CHANNEL,
@@ -24,14 +24,6 @@ from app.notifications.schemas import NotificationResponse
 from app.schemas import ResponseModel
 
 RECONNECT_DELAY_SECONDS = 1
-LISTENER_CONNECTION_OPTIONS: dict[str, str | int] = {
-    "application_name": "jumpbag_listener",
-    "connect_timeout": CONNECT_TIMEOUT_SECONDS,
-    # The connection is mostly idle, so only keepalives detect a peer that vanished.
-    "keepalives_idle": 15,
-    "keepalives_interval": 5,
-    "keepalives_count": 3,
-}
 
 logger = logging.getLogger(__name__)
 
@@ -76,7 +68,9 @@ async def relay_event(event: Event, hub: LiveHub, session_factory: SessionFactor
 async def relay_events(database_url: str, hub: LiveHub, session_factory: SessionFactory) -> None:
     url = build_engine_url(database_url).set(drivername="postgresql")
     connection_string = psycopg.conninfo.make_conninfo(
-        url.render_as_string(hide_password=False), **LISTENER_CONNECTION_OPTIONS
+        url.render_as_string(hide_password=False),
+        application_name="jumpbag_listener",
+        **CONNECTION_OPTIONS,
     )
     async with await psycopg.AsyncConnection.connect(
         connection_string, autocommit=True
