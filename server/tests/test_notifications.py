@@ -109,3 +109,17 @@ def test_sign_out_drops_push_token(member, database):
     put_push_token(member, "first")
     read_json(member.post("/auth/logout", json={"refreshToken": member.tokens["refreshToken"]}))
     assert database.execute("SELECT token FROM push_tokens").fetchall() == []
+
+
+def test_a_repeated_id_returns_the_stored_notification(admin):
+    first = read_json(send_notification(admin, id=str(uuid4())))
+
+    repeated = read_json(send_notification(admin, id=first["id"]))
+
+    assert fetch_changes(admin)["notifications"] == [first] == [repeated]
+
+
+def test_refuses_the_id_of_another_organizations_notification(admin, other_admin):
+    notification_id = read_json(send_notification(other_admin))["id"]
+
+    assert read_error(send_notification(admin, id=notification_id)) == (404, "not_found")

@@ -1,7 +1,7 @@
 from typing import Annotated
-from uuid import UUID
+from uuid import UUID, uuid4
 
-from pydantic import StringConstraints
+from pydantic import Field, StringConstraints
 
 from app.schemas import ApiModel, ResponseModel, Timestamp, Title
 
@@ -9,6 +9,10 @@ MAXIMUM_BODY_LENGTH = 2000
 
 
 class NotificationRequest(ApiModel):
+    id: UUID = Field(
+        default_factory=uuid4,
+        description="A repeated id returns the stored notification and sends nothing.",
+    )
     title: Title
     body: Annotated[
         str, StringConstraints(strip_whitespace=True, max_length=MAXIMUM_BODY_LENGTH)

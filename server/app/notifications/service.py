@@ -1,5 +1,5 @@
 from collections.abc import Iterable
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import Select, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
@@ -7,7 +7,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.auth.models import SignIn
 from app.content.models import ContentItem
-from app.errors import ApiError
+from app.errors import ApiError, build_not_found_error
 from app.live.events import NotificationEvent, publish_event
 from app.notifications.door_codes import contains_any_code, load_door_codes
 from app.notifications.models import Notification, PushToken
@@ -32,6 +32,7 @@ async def create_notification(
     session: AsyncSession,
     org_id: UUID,
     *,
+    notification_id: UUID | None = None,
     title: str,
     body: str,
     target_item_id: UUID | None = None,
@@ -40,6 +41,7 @@ async def create_notification(
 ) -> Notification:
     """Store a notification for `recipient_user_ids`, or for everybody, and push it at commit."""
     notification = Notification(
+        id=notification_id or uuid4(),
         org_id=org_id,
         title=title,
         body=body,
@@ -90,12 +92,17 @@ async def send_notification(
     session: AsyncSession, admin: Member, request: NotificationRequest
 ) -> Notification:
     await begin_change(session, admin.org_id)
+    if stored := await session.get(Notification, request.id):
+        if stored.org_id != admin.org_id:
+            raise build_not_found_error("notification", request.id)
+        return stored
     await check_door_codes(session, admin.org_id, {"title": request.title, "body": request.body})
     if request.target_item_id is not None:
         await check_target(session, admin.org_id, request.target_item_id)
     return await create_notification(
         session,
         admin.org_id,
+        notification_id=request.id,
         title=request.title,
         body=request.body,
         target_item_id=request.target_item_id,
