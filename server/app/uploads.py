@@ -18,7 +18,6 @@ from fastapi import Request
 from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.concurrency import run_in_threadpool
-from starlette.datastructures import UploadFile
 
 from app.auth.dependencies import check_active, check_admin
 from app.database import release_connection
@@ -77,7 +76,10 @@ async def receive_upload(
             raise build_validation_error(describe_field_errors(error.errors())) from error
 
         part = parts.get("file")
-        if not isinstance(part, UploadFile):
+        # Ignoring a part without a file name would report success for a file that was not stored.
+        if isinstance(part, str):
+            raise build_missing_file_error()
+        if part is None:
             yield form, None
             return
         check_file_size(part.size or 0, max_file_bytes)
@@ -87,9 +89,13 @@ async def receive_upload(
             yield form, UploadedFile(clean_file_name(part.filename or ""), Path(file.name))
 
 
+def build_missing_file_error() -> ApiError:
+    return build_validation_error({"file": "Choose a file."})
+
+
 def require_file(file: UploadedFile | None) -> UploadedFile:
     if file is None:
-        raise build_validation_error({"file": "Choose a file."})
+        raise build_missing_file_error()
     return file
 
 
