@@ -83,7 +83,8 @@ class ApiModel(ResponseModel):
     @field_validator("*")
     @classmethod
     def reject_unstorable_value(cls, value: object) -> object:
-        check_storable(value)
+        if value:
+            check_storable(value)
         return value
 
 

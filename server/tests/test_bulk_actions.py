@@ -1,5 +1,6 @@
 from typing import Any
 
+import pytest
 from httpx2 import Response
 
 from tests.builders import Account, read_error, read_json
@@ -89,3 +90,27 @@ def test_refuses_an_item_of_another_organization(admin: Account, other_admin: Ac
     response = post_bulk(admin, "delete", [create_item(other_admin)])
 
     assert read_error(response) == (404, "not_found")
+
+
+def test_gives_a_protocol_one_version_for_all_of_its_deleted_doses(admin: Account) -> None:
+    medications = [create_medication(admin, title=title) for title in ("Atropine", "Fentanyl")]
+    protocol = create_item(admin, medicationLinks=[build_link(entry) for entry in medications])
+
+    read_json(post_bulk(admin, "delete", medications))
+
+    saved = get_item(admin, protocol)
+    removed_titles = [link["medicationTitle"] for link in saved["removedMedicationLinks"]]
+    assert (saved["version"], removed_titles) == (2, ["Atropine", "Fentanyl"])
+
+
+@pytest.mark.parametrize("action", ["publish", "delete"])
+def test_the_statement_count_does_not_grow_with_the_selection(
+    admin: Account, executed_statements: list[str], action: str
+) -> None:
+    def count_statements(item_count: int) -> int:
+        drafts = [create_medication(admin, status="draft") for _ in range(item_count)]
+        executed_statements.clear()
+        read_json(post_bulk(admin, action, drafts))
+        return len(executed_statements)
+
+    assert count_statements(5) == count_statements(1)

@@ -30,12 +30,6 @@ from tests.document_builders import build_pdf, post_pdf, put_document, upload_pd
 Database = psycopg.Connection[Any]
 
 
-@pytest.fixture
-def skip_extraction(monkeypatch: pytest.MonkeyPatch) -> None:
-    """Leave uploads pending, as a server that stops after answering does."""
-    monkeypatch.setattr("app.documents.router.extract_pending_files", lambda _factory: None)
-
-
 def count_rows(database: Database, table: str) -> int:
     return database.execute(f"SELECT count(*) FROM {table}").fetchone()[0]
 
@@ -140,6 +134,16 @@ class TestStorage:
         run_job(delete_unused_files)
 
         assert count_rows(database, "file_chunks") == 0
+
+    def test_cleans_up_a_file_that_only_another_organization_retains(
+        self, admin: Account, other_admin: Account, database: Database, run_job: Callable[..., Any]
+    ) -> None:
+        upload_pdf(other_admin, contentItemId=create_item(other_admin)["id"])
+        read_json(admin.delete(f"/documents/{upload_pdf(admin)['id']}"))
+
+        run_job(delete_unused_files)
+
+        assert count_rows(database, "stored_files") == 1
 
     def test_keeps_the_bytes_that_a_revision_names(
         self, admin: Account, run_job: Callable[..., Any]

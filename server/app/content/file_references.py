@@ -1,14 +1,17 @@
 """Lists the documents that a snapshot uses."""
 
+from collections.abc import Iterable
 from typing import Literal, NamedTuple
 from uuid import UUID
 
 from app.content.schemas import ContentSnapshot
 
+FileReferenceKind = Literal["attachment", "range", "image"]
+
 
 class FileReference(NamedTuple):
     field_path: str
-    kind: Literal["attachment", "range", "image"]
+    kind: FileReferenceKind
     document_id: UUID
 
 
@@ -32,3 +35,11 @@ def list_file_references(snapshot: ContentSnapshot) -> list[FileReference]:
         if step.image_doc_id
     ]
     return references
+
+
+def collect_document_ids(snapshots: Iterable[ContentSnapshot]) -> set[UUID]:
+    return {
+        reference.document_id
+        for snapshot in snapshots
+        for reference in list_file_references(snapshot)
+    }

@@ -10,7 +10,7 @@ from uuid import UUID
 
 from sqlalchemy import ForeignKey, ForeignKeyConstraint, Index, Numeric, Text
 from sqlalchemy.dialects.postgresql import ARRAY, JSONB
-from sqlalchemy.orm import Mapped, Relationship, mapped_column, relationship
+from sqlalchemy.orm import Mapped, mapped_column
 
 from app.database import Base
 
@@ -95,13 +95,6 @@ class ContentFileReference(Base):
     kind: Mapped[str]
 
 
-def define_children(model: type[Base]) -> Relationship[Any]:
-    # "subquery" loading takes one statement for any number of items; "selectin" takes one per 500.
-    return relationship(
-        model, cascade="all, delete-orphan", lazy="subquery", order_by=model.__table__.c["index"]
-    )
-
-
 class ContentItem(Base):
     __tablename__ = "content_items"
     __table_args__ = (Index(None, "org_id", "admin_updated_at"),)
@@ -123,20 +116,10 @@ class ContentItem(Base):
     admin_updated_at: Mapped[datetime]
     updated_by: Mapped[UUID]
 
-    dose_rows: Mapped[list[DoseRow]] = define_children(DoseRow)
-    medication_links: Mapped[list[ProtocolMedLink]] = define_children(ProtocolMedLink)
-    steps: Mapped[list[ProcedureStep]] = define_children(ProcedureStep)
-    checklist_items: Mapped[list[ChecklistItem]] = define_children(ChecklistItem)
-    file_references: Mapped[list[ContentFileReference]] = define_children(ContentFileReference)
-
     @property
     def is_published(self) -> bool:
         return self.status == "published"
 
     @property
-    def document_ids(self) -> list[UUID]:
-        return [row.document_id for row in self.file_references if row.kind == "attachment"]
-
-    @property
-    def referenced_document_ids(self) -> set[UUID]:
-        return {row.document_id for row in self.file_references}
+    def has_dose_rows(self) -> bool:
+        return bool(self.snapshot.get("doseRows"))

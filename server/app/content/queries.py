@@ -6,7 +6,8 @@ from uuid import UUID
 from sqlalchemy import ColumnElement, and_, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
-from app.content.models import ContentItem
+from app.content.file_references import FileReferenceKind
+from app.content.models import ContentFileReference, ContentItem
 from app.errors import build_not_found_error
 from app.organizations.models import Member
 
@@ -36,3 +37,13 @@ async def get_item(session: AsyncSession, member: Member, item_id: UUID) -> Cont
     if item is None:
         raise build_not_found_error("content item", item_id)
     return item
+
+
+async def list_referring_items(
+    session: AsyncSession, member: Member, document_id: UUID, kind: FileReferenceKind
+) -> list[ContentItem]:
+    item_ids = select(ContentFileReference.content_item_id).where(
+        ContentFileReference.document_id == document_id, ContentFileReference.kind == kind
+    )
+    query = select(ContentItem).where(match_visible_items(member), ContentItem.id.in_(item_ids))
+    return list(await session.scalars(query))

@@ -32,7 +32,7 @@ async def get_content_item(
 async def update_content_item(
     item_id: UUID, request: ContentUpdate, admin: CurrentAdmin, session: DatabaseSession
 ) -> ContentResponse:
-    await service.update_item(session, admin, item_id, request, clears_removed_links=True)
+    await service.update_item(session, admin, item_id, request)
     return await load_response(session, admin, item_id)
 
 

@@ -1,38 +1,50 @@
 """Rules that span several fields of an item, and checks of its references."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.content.dose_rules import find_dose_row_errors
-from app.content.file_references import list_file_references
+from app.content.file_references import collect_document_ids, list_file_references
 from app.content.models import ContentItem, DoseRow
-from app.content.schemas import ContentSnapshot, DocumentRange, MedicationLinkFields
-from app.documents.models import PDF_MEDIA_TYPE
+from app.content.schemas import ContentSnapshot, MedicationLinkFields
+from app.content.snapshots import NewVersion, read_snapshot
+from app.documents.models import PDF_MEDIA_TYPE, Document
 from app.documents.visibility import get_documents_by_id
 from app.errors import build_validation_error
 
+DoseRowKey = tuple[UUID, UUID]
 
-async def validate_snapshot(
-    session: AsyncSession,
-    org_id: UUID,
-    snapshot: ContentSnapshot,
-    existing_ranges: Sequence[DocumentRange] = (),
+
+async def validate_versions(
+    session: AsyncSession, org_id: UUID, versions: Sequence[NewVersion]
 ) -> None:
-    """Raise 422 with every error of `snapshot`.
+    """Raise 422 with every error of the first invalid one of `versions`."""
+    snapshots = [version.snapshot for version in versions]
+    links = [link for snapshot in snapshots for link in snapshot.medication_links]
+    missing_keys = {_get_key(link) for link in await find_missing_links(session, org_id, links)}
+    documents = await get_documents_by_id(session, org_id, collect_document_ids(snapshots))
+    for item, snapshot, _ in versions:
+        if item.snapshot and snapshot.type != item.type:
+            raise build_validation_error({"type": "An item cannot change its type."})
+        errors = (
+            _find_structure_errors(snapshot)
+            | _find_link_errors(snapshot, missing_keys)
+            | _find_file_errors(snapshot, documents)
+            | _find_range_errors(item, snapshot, documents)
+        )
+        if errors:
+            raise build_validation_error(errors)
 
-    A range in `existing_ranges` may name a file that has been replaced since: it keeps its
-    sha256, so that the app never applies its pages to the new file.
-    """
-    errors = (
-        _find_structure_errors(snapshot)
-        | await _find_link_errors(session, org_id, snapshot)
-        | await _find_file_errors(session, org_id, snapshot, existing_ranges)
-    )
-    if errors:
-        raise build_validation_error(errors)
+
+def find_page_errors(path: str, first_page: int, last_page: int, page_count: int) -> dict[str, str]:
+    if last_page < first_page:
+        return {f"{path}.lastPage": "The last page cannot come before the first page."}
+    if last_page > page_count:
+        return {f"{path}.lastPage": f"This PDF ends at page {page_count}."}
+    return {}
 
 
 async def find_missing_links(
@@ -50,7 +62,11 @@ async def find_missing_links(
         )
     )
     existing_keys = {tuple(row) for row in rows}
-    return [link for link in links if (link.medication_id, link.dose_row_id) not in existing_keys]
+    return [link for link in links if _get_key(link) not in existing_keys]
+
+
+def _get_key(link: MedicationLinkFields) -> DoseRowKey:
+    return link.medication_id, link.dose_row_id
 
 
 def _find_structure_errors(snapshot: ContentSnapshot) -> dict[str, str]:
@@ -80,14 +96,11 @@ def _find_structure_errors(snapshot: ContentSnapshot) -> dict[str, str]:
     return errors
 
 
-async def _find_link_errors(
-    session: AsyncSession, org_id: UUID, snapshot: ContentSnapshot
-) -> dict[str, str]:
-    missing_links = await find_missing_links(session, org_id, snapshot.medication_links)
+def _find_link_errors(snapshot: ContentSnapshot, missing_keys: set[DoseRowKey]) -> dict[str, str]:
     section_ids = {section.id for section in snapshot.body.sections}
     errors = {}
     for index, link in enumerate(snapshot.medication_links):
-        if link in missing_links:
+        if _get_key(link) in missing_keys:
             errors[f"medicationLinks.{index}.doseRowId"] = (
                 "This dose is no longer in your library. Choose another or remove it."
             )
@@ -96,24 +109,30 @@ async def _find_link_errors(
     return errors
 
 
-async def _find_file_errors(
-    session: AsyncSession,
-    org_id: UUID,
-    snapshot: ContentSnapshot,
-    existing_ranges: Sequence[DocumentRange],
+def _find_file_errors(
+    snapshot: ContentSnapshot, documents: Mapping[UUID, Document]
 ) -> dict[str, str]:
-    references = list_file_references(snapshot)
-    if not references:
-        return {}
-    documents = await get_documents_by_id(session, org_id, {ref.document_id for ref in references})
     errors = {}
-    for field_path, kind, document_id in references:
+    for field_path, kind, document_id in list_file_references(snapshot):
         document = documents.get(document_id)
         if document is None:
             errors[field_path] = "This file is no longer in your library. Add it again."
         elif (document.media_type == PDF_MEDIA_TYPE) == (kind == "image"):
             errors[field_path] = "Choose an image." if kind == "image" else "Choose a PDF."
+    return errors
 
+
+def _find_range_errors(
+    item: ContentItem, snapshot: ContentSnapshot, documents: Mapping[UUID, Document]
+) -> dict[str, str]:
+    """A range that `item` has already may name a file that has been replaced since.
+
+    It keeps its sha256, so that the app never applies its pages to the new file.
+    """
+    if not snapshot.body.document_ranges:
+        return {}
+    existing_ranges = read_snapshot(item).body.document_ranges if item.snapshot else []
+    errors = {}
     for index, page_range in enumerate(snapshot.body.document_ranges):
         path = f"body.documentRanges.{index}"
         document = documents.get(page_range.document_id)
@@ -121,8 +140,8 @@ async def _find_file_errors(
             continue
         if page_range.sha256 != document.sha256:
             errors[f"{path}.sha256"] = "This PDF has been replaced. Choose the pages again."
-        elif page_range.last_page < page_range.first_page:
-            errors[f"{path}.lastPage"] = "The last page cannot come before the first page."
-        elif page_range.last_page > (document.page_count or 0):
-            errors[f"{path}.lastPage"] = f"This PDF ends at page {document.page_count}."
+        else:
+            errors |= find_page_errors(
+                path, page_range.first_page, page_range.last_page, document.page_count
+            )
     return errors

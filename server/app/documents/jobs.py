@@ -1,15 +1,14 @@
 from datetime import timedelta
 
-from sqlalchemy import Text, cast, delete, exists, func, select
+from sqlalchemy import Text, any_, cast, delete, exists, func, select
 
 from app.content.models import ContentFileReference
 from app.database import SessionFactory
 from app.documents.extraction import extract_pending_files
 from app.documents.models import PDF_MEDIA_TYPE, Document, StoredFile
-from app.organizations.changes import begin_change, record_deletion
+from app.organizations.changes import begin_change, record_deletions
 from app.organizations.models import Organization
-from app.revisions.files import select_retained_sha256s
-from app.revisions.models import PendingChange
+from app.revisions.models import PendingChange, Revision
 from app.scheduler import Job
 
 # Long enough for the form that uploaded an image to be saved.
@@ -36,15 +35,16 @@ async def delete_unused_images(session_factory: SessionFactory) -> None:
             deleted_ids = await session.scalars(
                 delete(Document).where(Document.org_id == org_id, is_unused).returning(Document.id)
             )
-            for document_id in deleted_ids.all():
-                await record_deletion(session, org_id, document_id, changed_at)
+            await record_deletions(session, org_id, deleted_ids.all(), changed_at)
 
 
 async def delete_unused_files(session_factory: SessionFactory) -> None:
     """Delete the stored files, with their chunks, that no document or revision names."""
     is_unused = ~exists().where(
         Document.org_id == StoredFile.org_id, Document.sha256 == StoredFile.sha256
-    ) & StoredFile.sha256.not_in(select_retained_sha256s())
+    ) & ~exists().where(
+        Revision.org_id == StoredFile.org_id, StoredFile.sha256 == any_(Revision.file_sha256s)
+    )
     async with session_factory() as session:
         org_ids = (
             await session.scalars(select(StoredFile.org_id).where(is_unused).distinct())

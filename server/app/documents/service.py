@@ -14,9 +14,9 @@ from app.documents.schemas import DocumentUpdate, DocumentUpload
 from app.documents.storage import CheckedFile, store_file
 from app.documents.visibility import refresh_visibility, select_visible_documents
 from app.errors import ApiError, build_not_found_error
-from app.organizations.changes import begin_change, record_deletion
+from app.organizations.changes import begin_change, record_deletions
 from app.organizations.models import Member
-from app.pins.service import delete_pins_of_target
+from app.pins.service import delete_pins_of_targets
 from app.schemas import MAXIMUM_TITLE_LENGTH
 from app.versioning import check_version
 
@@ -115,9 +115,9 @@ async def delete_document(session: AsyncSession, admin: Member, document_id: UUI
         raise ApiError(409, "document_in_use", f"A content item refers to document {document.id}")
     await content_service.detach_document(session, admin, document.id)
     await delete_replacements(session, admin, document.id)
-    await delete_pins_of_target(session, admin.org_id, document.id, changed_at)
+    await delete_pins_of_targets(session, admin.org_id, [document.id], changed_at)
     await session.delete(document)
-    await record_deletion(session, admin.org_id, document.id, changed_at)
+    await record_deletions(session, admin.org_id, [document.id], changed_at)
 
 
 async def copy_retained_file(

@@ -9,9 +9,9 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.errors import ApiError, build_not_found_error, build_validation_error
 from app.hospitals.models import Hospital
 from app.hospitals.schemas import HospitalCreate, HospitalFields, HospitalUpdate
-from app.organizations.changes import begin_change, record_deletion
+from app.organizations.changes import begin_change, record_deletions
 from app.organizations.models import Member
-from app.pins.service import delete_pins_of_target
+from app.pins.service import delete_pins_of_targets
 from app.versioning import check_version
 
 
@@ -63,8 +63,8 @@ async def update_hospital(
 async def delete_hospital(session: AsyncSession, member: Member, hospital_id: UUID) -> None:
     changed_at = await begin_change(session, member.org_id)
     await session.delete(await get_hospital(session, member, hospital_id))
-    await delete_pins_of_target(session, member.org_id, hospital_id, changed_at)
-    await record_deletion(session, member.org_id, hospital_id, changed_at)
+    await delete_pins_of_targets(session, member.org_id, [hospital_id], changed_at)
+    await record_deletions(session, member.org_id, [hospital_id], changed_at)
 
 
 def _apply_fields(hospital: Hospital, fields: HospitalFields, changed_at: datetime) -> None:

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Callable, Mapping
 from dataclasses import dataclass, field
+from functools import lru_cache
 from typing import TypeVar
 
 from app.imports.columns import normalize_name
@@ -70,6 +71,8 @@ def is_same_text(cell_text: str, stored_text: str | None) -> bool:
     return clean_text(cell_text) == clean_text(stored_text or "")
 
 
+# Populations, routes and indications repeat on most rows.
+@lru_cache(maxsize=128)
 def build_match_key(text: str | None) -> str:
     return "".join(clean_text(text or "").casefold().translate(STRAIGHT_PUNCTUATION).split())
 

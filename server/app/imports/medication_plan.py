@@ -91,8 +91,9 @@ def merge_medication(
         if current
         else {"type": "medication", "mode": "medical", "title": title, "body": {}}
     )
-    current_details = format_details(current) if current else {}
-    for key, text in _read_details(lines).items():
+    details = _read_details(lines)
+    current_details = format_details(current) if current and details else {}
+    for key, text in details.items():
         if not is_same_text(text, current_details.get(key)):
             (values if key == "tags" else values["body"])[key] = (
                 split_list(text) if key in LIST_KEYS else text

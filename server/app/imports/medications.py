@@ -10,8 +10,9 @@ from starlette.concurrency import run_in_threadpool
 
 from app.content.models import ContentItem
 from app.content.queries import match_visible_items
-from app.content.schemas import ContentSnapshot, ContentUpdate
-from app.content.service import create_drafts, update_item
+from app.content.schemas import ContentSnapshot, Publication
+from app.content.service import begin_edit, create_drafts, save_items
+from app.content.snapshots import NewVersion, read_snapshot
 from app.imports.cells import RowReader, build_match_key
 from app.imports.medication_plan import (
     MEDICATION_FIELDS,
@@ -25,8 +26,7 @@ from app.imports.medication_plan import (
 from app.imports.schemas import ImportRecord
 from app.organizations.models import Member
 from app.revisions.models import PendingChange
-from app.revisions.pending import save_pending_change
-from app.revisions.schemas import PendingChangeRequest
+from app.revisions.pending import store_pending_changes
 
 MEDICATION_HEADER = [field.label for field in MEDICATION_FIELDS]
 
@@ -65,15 +65,14 @@ async def import_medications(
     drafts = iter(await create_drafts(session, admin, new_snapshots))
     for entry, record in zip(plan, records, strict=True):
         record.content_item_id = (entry.stored.item if entry.stored else next(drafts)).id
-        if entry.stored and entry.merged.is_changed:
-            await _save_update(session, admin, entry.stored, entry.merged.snapshot)
+    await _save_updates(session, admin, plan)
     return records
 
 
 async def list_medication_rows(session: AsyncSession, admin: Member) -> list[list[object]]:
     rows = []
     for stored in await _load_medications(session, admin):
-        snapshot = ContentSnapshot.model_validate(stored.item)
+        snapshot = read_snapshot(stored.item)
         doses = [
             row.model_dump() | {"isPerMinute": "yes" if row.is_per_minute else ""}
             for row in snapshot.dose_rows
@@ -114,7 +113,7 @@ def _plan_import(
 
 
 def _merge_stored(stored: StoredMedication, lines: list[MedicationLine]) -> MergedMedication | None:
-    merged = merge_medication(ContentSnapshot.model_validate(stored.item), lines)
+    merged = merge_medication(read_snapshot(stored.item), lines)
     pending_change = stored.pending_change
     if merged is None or not merged.is_changed or pending_change is None:
         return merged
@@ -134,7 +133,7 @@ def _plan_duplicates(
     matches: list[StoredMedication], lines: list[MedicationLine]
 ) -> list[PlannedMedication]:
     """Medications that share a name can be confirmed by a sheet, but not told apart and changed."""
-    snapshots = [ContentSnapshot.model_validate(stored.item) for stored in matches]
+    snapshots = [read_snapshot(stored.item) for stored in matches]
     for line in lines:
         if not any(contains_line(snapshot, line) for snapshot in snapshots):
             line.reader.add_error(
@@ -146,14 +145,20 @@ def _plan_duplicates(
     ]
 
 
-async def _save_update(
-    session: AsyncSession, admin: Member, stored: StoredMedication, snapshot: ContentSnapshot
+async def _save_updates(
+    session: AsyncSession, admin: Member, plan: Sequence[PlannedMedication]
 ) -> None:
-    item, pending_change = stored.item, stored.pending_change
-    fields = dict(snapshot) | {"version": item.version}
-    if item.is_published or pending_change:
-        publication = pending_change.publication if pending_change else None
-        request = PendingChangeRequest.model_validate(fields | {"publication": publication})
-        await save_pending_change(session, admin, item.id, request)
-    else:
-        await update_item(session, admin, item.id, ContentUpdate.model_validate(fields))
+    drafts, pending_versions = [], []
+    for entry in plan:
+        if entry.stored is None or not entry.merged.is_changed:
+            continue
+        item, snapshot = entry.stored.item, entry.merged.snapshot
+        if pending_change := entry.stored.pending_change:
+            publication = Publication.model_validate(pending_change.publication)
+            pending_versions.append(NewVersion(item, snapshot, publication))
+        elif item.is_published:
+            pending_versions.append(NewVersion(item, snapshot))
+        else:
+            drafts.append(NewVersion(item, snapshot))
+    await save_items(session, admin, drafts)
+    await store_pending_changes(session, pending_versions, await begin_edit(session, admin))

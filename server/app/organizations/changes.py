@@ -1,5 +1,6 @@
 """Orders all writes of an organization's synced data, so that a sync cursor misses none."""
 
+from collections.abc import Collection
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -58,17 +59,18 @@ async def begin_change(
     return changed_at
 
 
-async def record_deletion(
-    session: AsyncSession,
-    org_id: UUID,
-    record_id: UUID,
-    changed_at: datetime,
-    owner_user_id: UUID | None = None,
+async def record_deletions(
+    session: AsyncSession, org_id: UUID, record_ids: Collection[UUID], changed_at: datetime
 ) -> None:
-    """Store the tombstone that puts `record_id` in the `deletedIds` of later syncs."""
-    values = {"deleted_at": changed_at, "owner_user_id": owner_user_id}
-    await session.execute(
-        insert(Tombstone)
-        .values(org_id=org_id, record_id=record_id, **values)
-        .on_conflict_do_update(index_elements=[Tombstone.org_id, Tombstone.record_id], set_=values)
-    )
+    """Store the tombstones that put `record_ids` in the `deletedIds` of later syncs."""
+    if record_ids:
+        await session.execute(
+            insert(Tombstone).on_conflict_do_update(
+                index_elements=[Tombstone.org_id, Tombstone.record_id],
+                set_={"deleted_at": changed_at},
+            ),
+            [
+                {"org_id": org_id, "record_id": record_id, "deleted_at": changed_at}
+                for record_id in record_ids
+            ],
+        )

@@ -91,5 +91,3 @@ class Tombstone(Base):
     )
     record_id: Mapped[UUID] = mapped_column(primary_key=True)
     deleted_at: Mapped[datetime]
-    # Set for a record that only one user syncs, such as a pin.
-    owner_user_id: Mapped[UUID | None] = mapped_column(ForeignKey("users.id", ondelete="CASCADE"))

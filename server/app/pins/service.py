@@ -1,3 +1,4 @@
+from collections.abc import Iterable
 from datetime import datetime
 from uuid import UUID
 
@@ -57,12 +58,11 @@ async def delete_pin(session: AsyncSession, member: Member, pin_id: UUID) -> Non
     await _delete_pins(session, and_(match_own_pins(member), Pin.id == pin_id), changed_at)
 
 
-async def delete_pins_of_target(
-    session: AsyncSession, org_id: UUID, target_id: UUID, changed_at: datetime
+async def delete_pins_of_targets(
+    session: AsyncSession, org_id: UUID, target_ids: Iterable[UUID], changed_at: datetime
 ) -> None:
-    await _delete_pins(
-        session, and_(Pin.org_id == org_id, Pin.target_id == str(target_id)), changed_at
-    )
+    has_target = Pin.target_id.in_([str(target_id) for target_id in target_ids])
+    await _delete_pins(session, and_(Pin.org_id == org_id, has_target), changed_at)
 
 
 async def _delete_pins(

@@ -31,6 +31,18 @@ async def announce_publication(
     await _notify(session, item, prefix, publication.change_note or default_body, None)
 
 
+async def announce_batch(session: AsyncSession, admin: Member, item_count: int, note: str) -> None:
+    """Send one notification in place of one for each item."""
+    has_door_code = contains_any_code(note, await load_door_codes(session, admin.org_id))
+    await create_notification(
+        session,
+        admin.org_id,
+        title=f"Library updated: {item_count} {'item' if item_count == 1 else 'items'}",
+        body=note if note and not has_door_code else "Open the library to read them.",
+        sender=admin,
+    )
+
+
 async def remind_readers(
     session: AsyncSession, item: ContentItem, user_ids: Sequence[UUID]
 ) -> None:

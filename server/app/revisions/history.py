@@ -1,28 +1,36 @@
 """Writes and reads the published versions of items."""
 
-from collections.abc import Sequence
-from datetime import datetime
+from collections.abc import Collection, Mapping, Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, and_, exists, func, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from app.content.file_references import collect_document_ids
 from app.content.models import ContentItem
-from app.content.schemas import Publication
+from app.content.schemas import ContentSnapshot
+from app.content.snapshots import Edit, NewVersion
+from app.documents.models import Document
 from app.documents.visibility import get_documents_by_id
 from app.errors import ApiError
 from app.revisions.models import Revision
 from app.revisions.schemas import DeletedItemResponse, RevisionFile, RevisionSnapshot
 
 
-def match_revisions(org_id: UUID, item_id: UUID) -> ColumnElement[bool]:
-    return and_(Revision.org_id == org_id, Revision.content_item_id == item_id)
+def match_revisions(org_id: UUID, item_ids: Collection[UUID]) -> ColumnElement[bool]:
+    return and_(Revision.org_id == org_id, Revision.content_item_id.in_(item_ids))
 
 
-async def get_last_version(session: AsyncSession, org_id: UUID, item_id: UUID) -> int | None:
-    return await session.scalar(
-        select(func.max(Revision.version)).where(match_revisions(org_id, item_id))
+async def get_last_versions(
+    session: AsyncSession, org_id: UUID, item_ids: Collection[UUID]
+) -> dict[UUID, int]:
+    """Map each of `item_ids` that has ever been published to its last published version."""
+    rows = await session.execute(
+        select(Revision.content_item_id, func.max(Revision.version))
+        .where(match_revisions(org_id, item_ids))
+        .group_by(Revision.content_item_id)
     )
+    return dict(rows.all())
 
 
 async def get_revision(
@@ -35,7 +43,7 @@ async def get_revision(
 
 
 async def list_revisions(session: AsyncSession, org_id: UUID, item_id: UUID) -> Sequence[Revision]:
-    query = select(Revision).where(match_revisions(org_id, item_id))
+    query = select(Revision).where(match_revisions(org_id, [item_id]))
     return (await session.scalars(query.order_by(Revision.version.desc()))).all()
 
 
@@ -56,43 +64,54 @@ async def list_deleted_items(session: AsyncSession, org_id: UUID) -> list[Delete
     return sorted(deleted_items, key=lambda item: item.ended_at, reverse=True)
 
 
-async def end_revision(session: AsyncSession, item: ContentItem, ended_at: datetime) -> None:
-    await session.execute(
-        update(Revision)
-        .where(match_revisions(item.org_id, item.id), Revision.ended_at.is_(None))
-        .values(ended_at=ended_at)
-    )
-
-
-async def record_revision(
-    session: AsyncSession, item: ContentItem, publication: Publication
-) -> None:
-    files = await _list_files(session, item)
-    snapshot = RevisionSnapshot(
-        **item.snapshot,
-        id=item.id,
-        version=item.version,
-        files=files,
-        removed_medication_links=item.removed_medication_links,
-    )
-    session.add(
-        Revision(
-            org_id=item.org_id,
-            content_item_id=item.id,
-            version=item.version,
-            previous_version=await get_last_version(session, item.org_id, item.id),
-            snapshot=snapshot.model_dump(mode="json"),
-            file_sha256s=[file.sha256 for file in files],
-            note=publication.change_note,
-            requires_acknowledgement=publication.requires_acknowledgement,
-            author_id=item.updated_by,
-            published_at=item.updated_at,
+async def end_revisions(session: AsyncSession, item_ids: Collection[UUID], edit: Edit) -> None:
+    if item_ids:
+        await session.execute(
+            update(Revision)
+            .where(match_revisions(edit.org_id, item_ids), Revision.ended_at.is_(None))
+            .values(ended_at=edit.changed_at)
         )
-    )
 
 
-async def _list_files(session: AsyncSession, item: ContentItem) -> list[RevisionFile]:
-    documents = await get_documents_by_id(session, item.org_id, item.referenced_document_ids)
+async def record_revisions(
+    session: AsyncSession, versions: Sequence[NewVersion], edit: Edit
+) -> None:
+    """Add a revision for each of `versions`, which have been assigned to their items."""
+    if not versions:
+        return
+    document_ids = collect_document_ids(version.snapshot for version in versions)
+    documents = await get_documents_by_id(session, edit.org_id, document_ids)
+    item_ids = [version.item.id for version in versions]
+    last_versions = await get_last_versions(session, edit.org_id, item_ids)
+    for item, snapshot, publication in versions:
+        files = _list_files(snapshot, documents)
+        revision_snapshot = RevisionSnapshot(
+            **item.snapshot,
+            id=item.id,
+            version=item.version,
+            files=files,
+            removed_medication_links=item.removed_medication_links,
+        )
+        session.add(
+            Revision(
+                org_id=edit.org_id,
+                content_item_id=item.id,
+                version=item.version,
+                previous_version=last_versions.get(item.id),
+                snapshot=revision_snapshot.model_dump(mode="json"),
+                file_sha256s=[file.sha256 for file in files],
+                note=publication.change_note,
+                requires_acknowledgement=publication.requires_acknowledgement,
+                author_id=edit.author_id,
+                published_at=edit.changed_at,
+            )
+        )
+
+
+def _list_files(
+    snapshot: ContentSnapshot, documents: Mapping[UUID, Document]
+) -> list[RevisionFile]:
+    document_ids = sorted(collect_document_ids([snapshot]))
     return [
         RevisionFile(
             document_id=document.id,
@@ -102,5 +121,5 @@ async def _list_files(session: AsyncSession, item: ContentItem) -> list[Revision
             media_type=document.media_type,
             page_count=document.page_count,
         )
-        for document in documents.values()
+        for document in (documents[document_id] for document_id in document_ids)
     ]

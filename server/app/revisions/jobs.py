@@ -5,14 +5,14 @@ from sqlalchemy import and_, func, select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.content.models import ContentItem
-from app.content.versions import Edit
+from app.content.snapshots import Edit
 from app.database import SessionFactory
 from app.errors import ApiError
 from app.logs import format_exception
 from app.organizations.changes import begin_change
 from app.revisions.announcements import hold_pending_change
 from app.revisions.models import PendingChange
-from app.revisions.pending import apply_pending_change
+from app.revisions.pending import apply_pending_changes
 from app.scheduler import Job
 
 logger = logging.getLogger(__name__)
@@ -46,9 +46,9 @@ async def _publish_if_due(session: AsyncSession, org_id: UUID, item_id: UUID) ->
         await session.rollback()
         return
     item = await session.get_one(ContentItem, item_id)
-    edit = Edit(pending_change.author_id, changed_at)
+    edit = Edit(org_id, pending_change.author_id, changed_at)
     try:
-        await apply_pending_change(session, item, pending_change, edit)
+        await apply_pending_changes(session, [(item, pending_change)], edit)
     except ApiError:
         # A newer live version holds the change when it is saved, so a reference is the cause.
         await hold_pending_change(session, item, pending_change, "referenceMissing")

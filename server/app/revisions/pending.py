@@ -1,15 +1,19 @@
 """Edits that wait beside the live item until an admin or their effective time publishes them."""
 
-from datetime import timedelta
+from collections.abc import Collection, Sequence
+from datetime import datetime, timedelta
 from uuid import UUID
 
+from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from app.content.models import ContentItem
 from app.content.queries import get_item
 from app.content.schemas import ContentSnapshot, Publication
-from app.content.service import begin_edit, prepare_update
-from app.content.versions import Edit, save_version
+from app.content.service import begin_edit, build_version
+from app.content.snapshots import Edit, NewVersion
+from app.content.validation import validate_versions
+from app.content.versions import save_versions
 from app.errors import ApiError, build_validation_error
 from app.organizations.changes import begin_change
 from app.organizations.models import Member
@@ -24,7 +28,7 @@ MAX_SCHEDULE_DELAY = timedelta(days=5 * 365)
 
 async def save_pending_change(
     session: AsyncSession, member: Member, item_id: UUID, request: PendingChangeRequest
-) -> PendingChange:
+) -> None:
     edit = await begin_edit(session, member)
     item = await get_item(session, member, item_id)
     check_version(item.version, request.version)
@@ -34,24 +38,37 @@ async def save_pending_change(
         raise _build_conflict_error(item_id)
     if request.effective_at:
         _check_delay(request.effective_at - edit.changed_at)
-    snapshot = await prepare_update(session, item, request)
-    snapshot.status = "published"
+    version = build_version(item, request, request.publication)
+    await store_pending_changes(session, [version], edit, request.effective_at)
 
-    item.admin_updated_at = edit.changed_at
-    return await session.merge(
-        PendingChange(
-            content_item_id=item.id,
-            org_id=item.org_id,
-            snapshot=snapshot.model_dump(mode="json"),
-            publication=(request.publication or Publication()).model_dump(mode="json"),
-            base_version=item.version,
-            status="scheduled" if request.effective_at else "draft",
-            hold_reason=None,
-            effective_at=request.effective_at,
-            author_id=edit.author_id,
-            saved_at=edit.changed_at,
-        )
-    )
+
+async def load_pending_changes(
+    session: AsyncSession, item_ids: Collection[UUID]
+) -> dict[UUID, PendingChange]:
+    query = select(PendingChange).where(PendingChange.content_item_id.in_(item_ids))
+    return {change.content_item_id: change for change in await session.scalars(query)}
+
+
+async def store_pending_changes(
+    session: AsyncSession,
+    versions: Sequence[NewVersion],
+    edit: Edit,
+    effective_at: datetime | None = None,
+) -> None:
+    """Validate `versions` and make each the pending change of its item, replacing any other."""
+    await validate_versions(session, edit.org_id, versions)
+    existing = await load_pending_changes(session, [version.item.id for version in versions])
+    for item, snapshot, publication in versions:
+        change = existing.get(item.id) or PendingChange(content_item_id=item.id, org_id=edit.org_id)
+        change.snapshot = snapshot.model_dump(mode="json") | {"status": "published"}
+        change.publication = publication.model_dump(mode="json")
+        change.base_version = item.version
+        change.status = "scheduled" if effective_at else "draft"
+        change.hold_reason = None
+        change.effective_at = effective_at
+        change.author_id = edit.author_id
+        change.saved_at = item.admin_updated_at = edit.changed_at
+        session.add(change)
 
 
 async def discard_pending_change(session: AsyncSession, member: Member, item_id: UUID) -> None:
@@ -70,27 +87,37 @@ async def publish_pending_change(
 ) -> None:
     edit = await begin_edit(session, member)
     item = await get_item(session, member, item_id)
-    pending_change = await session.get(PendingChange, item.id)
-    if pending_change is None or request.saved_at not in (None, pending_change.saved_at):
-        raise _build_conflict_error(item_id)
-    await apply_pending_change(session, item, pending_change, edit, request.publication)
+    change = check_reviewed(item, await session.get(PendingChange, item.id), request.saved_at)
+    await apply_pending_changes(session, [(item, change)], edit, request.publication)
 
 
-async def apply_pending_change(
+def check_reviewed(
+    item: ContentItem, change: PendingChange | None, reviewed_saved_at: datetime | None
+) -> PendingChange:
+    """Raise 409 unless `change` exists and is the one that the admin reviewed."""
+    if change is None or reviewed_saved_at not in (None, change.saved_at):
+        raise _build_conflict_error(item.id)
+    return change
+
+
+async def apply_pending_changes(
     session: AsyncSession,
-    item: ContentItem,
-    pending_change: PendingChange,
+    changes: Sequence[tuple[ContentItem, PendingChange]],
     edit: Edit,
     publication: Publication | None = None,
 ) -> None:
-    """Publish `pending_change`, or raise ApiError (409 or 422) before changing anything."""
-    check_version(item.version, pending_change.base_version)
-    snapshot = ContentSnapshot.model_validate(pending_change.snapshot)
-    snapshot = await prepare_update(session, item, snapshot)
-    publication = publication or Publication.model_validate(pending_change.publication)
-    await session.delete(pending_change)
-    item.removed_medication_links = []
-    await save_version(session, item, snapshot, edit, publication)
+    """Publish `changes`, or raise ApiError (409 or 422) before changing anything."""
+    versions = []
+    for item, change in changes:
+        check_version(item.version, change.base_version)
+        snapshot = ContentSnapshot.model_validate(change.snapshot)
+        own_publication = Publication.model_validate(change.publication)
+        versions.append(NewVersion(item, snapshot, publication or own_publication))
+    await validate_versions(session, edit.org_id, versions)
+    for item, change in changes:
+        await session.delete(change)
+        item.removed_medication_links = []
+    await save_versions(session, versions, edit)
 
 
 def _check_delay(delay: timedelta) -> None:

@@ -9,12 +9,13 @@ from app.content.models import ContentItem
 from app.content.queries import find_item
 from app.content.schemas import ContentSnapshot, Publication
 from app.content.service import begin_edit, build_item
+from app.content.snapshots import NewVersion, remove_links
 from app.content.validation import find_missing_links
-from app.content.versions import remove_links, save_version
+from app.content.versions import save_versions
 from app.documents.service import copy_retained_file
 from app.documents.visibility import get_documents_by_id
 from app.organizations.models import Member
-from app.revisions.history import get_revision
+from app.revisions.history import get_revision, match_revisions
 from app.revisions.models import Revision
 from app.revisions.schemas import RestoreRequest, RevisionSnapshot
 from app.versioning import check_version
@@ -38,7 +39,7 @@ async def restore_revision(
 
     publication = request.publication or Publication()
     publication.change_note = publication.change_note or f"Restored version {version}."
-    await save_version(session, item, snapshot, edit, publication)
+    await save_versions(session, [NewVersion(item, snapshot, publication)], edit)
 
 
 async def _restore_files(session: AsyncSession, member: Member, snapshot: RevisionSnapshot) -> None:
@@ -80,10 +81,7 @@ async def _remove_missing_links(
         return
     rows = await session.execute(
         select(Revision.content_item_id, Revision.snapshot["title"].astext)
-        .where(
-            Revision.org_id == item.org_id,
-            Revision.content_item_id.in_({link.medication_id for link in links}),
-        )
+        .where(match_revisions(item.org_id, {link.medication_id for link in links}))
         .order_by(Revision.version)
     )
     remove_links(item, snapshot, links, dict(rows.all()))

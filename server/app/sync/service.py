@@ -9,7 +9,7 @@ from datetime import UTC, datetime, timedelta
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import Select, or_, select, update
+from sqlalchemy import Select, select, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import InstrumentedAttribute
 
@@ -129,5 +129,4 @@ def _select_tombstone_ids(member: Member, since: datetime) -> Select[UUID]:
     return select(Tombstone.record_id).where(
         Tombstone.org_id == member.org_id,
         Tombstone.deleted_at > since,
-        or_(Tombstone.owner_user_id.is_(None), Tombstone.owner_user_id == member.user_id),
     )

@@ -126,15 +126,8 @@ def upgrade() -> None:
         sa.Column("org_id", sa.Uuid(), nullable=False),
         sa.Column("record_id", sa.Uuid(), nullable=False),
         sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=False),
-        sa.Column("owner_user_id", sa.Uuid(), nullable=True),
         sa.ForeignKeyConstraint(
             ["org_id"], ["organizations.id"], name=op.f("fk_tombstones_org_id"), ondelete="CASCADE"
-        ),
-        sa.ForeignKeyConstraint(
-            ["owner_user_id"],
-            ["users.id"],
-            name=op.f("fk_tombstones_owner_user_id"),
-            ondelete="CASCADE",
         ),
         sa.PrimaryKeyConstraint("org_id", "record_id", name=op.f("pk_tombstones")),
     )

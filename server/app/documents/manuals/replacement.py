@@ -10,8 +10,10 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.concurrency import run_in_threadpool
 
 from app.content.models import ContentItem
-from app.content.schemas import ContentSnapshot, ContentUpdate, Publication
-from app.content.service import record_file_replacement, update_item
+from app.content.queries import list_referring_items
+from app.content.schemas import Publication
+from app.content.service import record_file_replacement, save_items
+from app.content.snapshots import NewVersion, read_snapshot
 from app.database import release_connection
 from app.documents.manuals.matching import EditionMatcher
 from app.documents.manuals.schemas import (
@@ -24,7 +26,6 @@ from app.documents.manuals.service import (
     build_document_range,
     check_page_ranges,
     enumerate_ranges,
-    list_items_with_ranges,
     load_pdf_text,
 )
 from app.documents.models import Document
@@ -42,7 +43,7 @@ async def propose_replacement(
 ) -> ReplacementProposal:
     document, replacement = await get_editions(session, admin, document_id, replacement_id)
     texts = [await load_pdf_text(session, edition) for edition in (document, replacement)]
-    items = await list_items_with_ranges(session, admin, document.id)
+    items = await list_referring_items(session, admin, document.id, "range")
     await release_connection(session)
 
     def match_ranges() -> list[RangeMatch]:
@@ -86,7 +87,7 @@ async def apply_replacement(
             if entry.pages
         },
     )
-    items = await list_items_with_ranges(session, admin, document.id)
+    items = await list_referring_items(session, admin, document.id, "range")
     current_ranges = {
         (item.id, index): pages.model_dump()
         for item in items
@@ -99,24 +100,22 @@ async def apply_replacement(
     assign_file(document, replacement.file, replacement.file_name, changed_at)
     document.version += 1
     await delete_document(session, admin, replacement.id)
+    versions = []
     for item in items:
         new_pages = {
             index: reviewed[item.id, index].pages for index, _ in enumerate_ranges(item, document)
         }
-        await move_ranges(session, admin, item, document, new_pages)
+        versions.append(move_ranges(item, document, new_pages))
+    await save_items(session, admin, versions)
     await record_file_replacement(session, admin, document.id)
     return document
 
 
-async def move_ranges(
-    session: AsyncSession,
-    admin: Member,
-    item: ContentItem,
-    document: Document,
-    new_pages: dict[int, PageRange | None],
-) -> None:
-    """Save `item` with its new pages. An item that loses a range is unpublished for editing."""
-    snapshot = ContentSnapshot.model_validate(item)
+def move_ranges(
+    item: ContentItem, document: Document, new_pages: dict[int, PageRange | None]
+) -> NewVersion:
+    """Return `item` with its new pages. An item that loses a range is unpublished for editing."""
+    snapshot = read_snapshot(item)
     ranges = []
     for index, page_range in enumerate(snapshot.body.document_ranges):
         if index not in new_pages:
@@ -126,9 +125,7 @@ async def move_ranges(
         else:
             snapshot.status = "draft"
     snapshot.body.document_ranges = ranges
-    publication = Publication(change_note=REPLACEMENT_NOTE)
-    update = ContentUpdate(**dict(snapshot), version=item.version, publication=publication)
-    await update_item(session, admin, item.id, update)
+    return NewVersion(item, snapshot, Publication(change_note=REPLACEMENT_NOTE))
 
 
 async def get_editions(

@@ -2,14 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.concurrency import run_in_threadpool
 
-from app.content.models import ContentFileReference, ContentItem
-from app.content.queries import match_visible_items
+from app.content.models import ContentItem
+from app.content.queries import list_referring_items
 from app.content.schemas import ContentBody, ContentSnapshot, DocumentRange
 from app.content.service import create_drafts
+from app.content.validation import find_page_errors
 from app.database import release_connection
 from app.documents.manuals.proposal import propose_ranges
 from app.documents.manuals.schemas import PageRange, SplitProposal, SplitRequest, SplitResult
@@ -44,7 +44,7 @@ async def split_manual(
 
     existing_keys = {
         (item.title, pages.first_page, pages.last_page)
-        for item in await list_items_with_ranges(session, admin, document.id)
+        for item in await list_referring_items(session, admin, document.id, "range")
         for _, pages in enumerate_ranges(item, document)
     }
     snapshots = [
@@ -86,19 +86,6 @@ async def load_pdf_text(session: AsyncSession, document: Document) -> PdfText:
     )
 
 
-async def list_items_with_ranges(
-    session: AsyncSession, admin: Member, document_id: UUID
-) -> list[ContentItem]:
-    item_ids = select(ContentFileReference.content_item_id).where(
-        ContentFileReference.document_id == document_id, ContentFileReference.kind == "range"
-    )
-    return list(
-        await session.scalars(
-            select(ContentItem).where(match_visible_items(admin), ContentItem.id.in_(item_ids))
-        )
-    )
-
-
 def enumerate_ranges(item: ContentItem, document: Document) -> list[tuple[int, PageRange]]:
     """Return the item's ranges in `document`, each with its index in `body.documentRanges`."""
     return [
@@ -118,11 +105,8 @@ def build_document_range(document: Document, pages: PageRange) -> DocumentRange:
 
 
 def check_page_ranges(document: Document, pages_by_path: dict[str, PageRange]) -> None:
-    errors = {}
+    errors: dict[str, str] = {}
     for path, pages in pages_by_path.items():
-        if pages.last_page < pages.first_page:
-            errors[f"{path}.lastPage"] = "The last page cannot come before the first page."
-        elif pages.last_page > document.page_count:
-            errors[f"{path}.lastPage"] = f"This PDF ends at page {document.page_count}."
+        errors |= find_page_errors(path, pages.first_page, pages.last_page, document.page_count)
     if errors:
         raise build_validation_error(errors)
