@@ -12,9 +12,9 @@ async function generatePdf(pageTexts) {
   return pdf.save();
 }
 
-/** Uploads a generated, published PDF, and waits for its text extraction. */
-async function uploadPdf(admin, { pageTexts, ...fields }) {
-  const { id } = await admin.sendRequest(
+/** Uploads a generated, published PDF. */
+async function postPdf(admin, { pageTexts, ...fields }) {
+  return admin.sendRequest(
     'POST',
     '/documents',
     buildUpload({
@@ -26,10 +26,18 @@ async function uploadPdf(admin, { pageTexts, ...fields }) {
       ...fields,
     }),
   );
+}
+
+function waitForExtraction(admin, { id }, timeoutMs) {
   return waitUntil(async () => {
     const document = await admin.sendRequest('GET', `/documents/${id}`);
     return document.textStatus !== 'pending' && document;
-  });
+  }, timeoutMs);
 }
 
-module.exports = { generatePdf, uploadPdf };
+/** Uploads a generated, published PDF, and waits for its text extraction. */
+async function uploadPdf(admin, fields) {
+  return waitForExtraction(admin, await postPdf(admin, fields));
+}
+
+module.exports = { generatePdf, postPdf, uploadPdf, waitForExtraction };

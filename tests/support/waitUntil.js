@@ -4,12 +4,12 @@ const TIMEOUT_MS = 45_000;
 const POLL_INTERVAL_MS = 50;
 
 /** Polls `getValue` until it returns a truthy value, and returns that value. */
-async function waitUntil(getValue) {
-  const deadline = performance.now() + TIMEOUT_MS;
+async function waitUntil(getValue, timeoutMs = TIMEOUT_MS) {
+  const deadline = performance.now() + timeoutMs;
   let value = await getValue();
   while (!value) {
     if (performance.now() > deadline) {
-      throw new Error(`Still false after ${TIMEOUT_MS} ms: ${getValue}`);
+      throw new Error(`Still false after ${timeoutMs} ms: ${getValue}`);
     }
     await delay(POLL_INTERVAL_MS);
     value = await getValue();
