@@ -46,10 +46,13 @@ export function getBaseline(item, seenVersion) {
 
 /** An acknowledgement covers its version and every earlier one. */
 export function needsAcknowledgement(item, acknowledgedVersion = 0) {
-  return listChanges(item).some(
-    change =>
-      change.requiresAcknowledgement && change.version > acknowledgedVersion,
-  );
+  // Home runs this for every item at launch, so it builds no list.
+  const isUnacknowledged = change =>
+    change.requiresAcknowledgement && change.version > acknowledgedVersion;
+  return item?.change
+    ? isUnacknowledged(item.change) ||
+        (item.earlierUnreadChanges?.some(isUnacknowledged) ?? false)
+    : false;
 }
 
 /**
