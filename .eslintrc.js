@@ -50,6 +50,7 @@ const restrictImports = (...patterns) => ({
     {
       patterns,
       paths: [
+        { name: 'date-fns', message: 'Import one function: date-fns/<name>.' },
         {
           name: 'lucide-react-native',
           message: 'Import one icon: lucide-react-native/icons/<name>.',

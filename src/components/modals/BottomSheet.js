@@ -95,7 +95,8 @@ function SheetPanel({
 /**
  * A modal sheet with a `title`, fixed `headerContent` and `footer`, and a body
  * that scrolls unless `isScrollable` is false. Its children mount only while
- * it is visible. A sheet that opens over another is rendered inside it.
+ * it is visible. A sheet that opens over another is rendered inside it, and
+ * closes first: iOS dismisses only one of two modals that close together.
  */
 export function BottomSheet({ isVisible, ...panelProps }) {
   if (!isVisible) {

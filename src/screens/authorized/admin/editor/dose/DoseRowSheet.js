@@ -182,6 +182,15 @@ export function DoseRowSheet({ title, doseRow, onDone, onClose }) {
   const { isDirty, isSubmitted, errors } = form.formState;
   const [isDiscarding, setIsDiscarding] = useState(false);
 
+  if (isDiscarding) {
+    return (
+      <DiscardEditsSheet
+        isVisible
+        onConfirm={onClose}
+        onClose={() => setIsDiscarding(false)}
+      />
+    );
+  }
   return (
     <BottomSheet
       isVisible
@@ -203,11 +212,6 @@ export function DoseRowSheet({ title, doseRow, onDone, onClose }) {
       <FormProvider {...form}>
         <DoseFields />
       </FormProvider>
-      <DiscardEditsSheet
-        isVisible={isDiscarding}
-        onConfirm={onClose}
-        onClose={() => setIsDiscarding(false)}
-      />
     </BottomSheet>
   );
 }

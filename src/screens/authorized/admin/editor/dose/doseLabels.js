@@ -18,4 +18,6 @@ export const formatDoseTitle = doseRow =>
 export const formatDoseSummary = (doseRow, separator = ' · ') =>
   [...formatDoseRule(doseRow).split(' · '), formatConcentration(doseRow)]
     .filter(Boolean)
+    // A line breaks between the parts, never between a figure and its unit.
+    .map(part => part.replace(/ /g, '\u00A0'))
     .join(separator);

@@ -27,6 +27,19 @@ function DoseVersion({ label, tone, doseRow, otherRow }) {
   );
 }
 
+function WorkedVersion({ label, tone, doseRow }) {
+  return (
+    <View>
+      {label && (
+        <ThemedText variant="overline" color={tone}>
+          {label}
+        </ThemedText>
+      )}
+      <WorkedDoses doseRow={doseRow} />
+    </View>
+  );
+}
+
 /** One entry of compareDoseRows: old beside new, the protocols affected and its warnings. */
 export function DoseComparison({
   medicationTitle,
@@ -68,11 +81,15 @@ export function DoseComparison({
           />
         )}
       </FieldRow>
+      {previous && next && (
+        <WorkedVersion label="Was" tone="danger" doseRow={previous} />
+      )}
       {next && (
-        <FieldRow>
-          {previous && <WorkedDoses doseRow={previous} isCompact />}
-          <WorkedDoses doseRow={next} isCompact={Boolean(previous)} />
-        </FieldRow>
+        <WorkedVersion
+          label={previous && 'Now'}
+          tone="success"
+          doseRow={next}
+        />
       )}
       {protocols.length > 0 && (
         <ThemedText variant="secondary" color="textMuted">
