@@ -46,7 +46,6 @@ export function createDeviceServices() {
       localNotifications,
     }),
     reminders: {
-      requestPermission: localNotifications.requestPermission,
       schedule: localNotifications.schedule,
       cancel: localNotifications.cancel,
       cancelAll: localNotifications.cancelScheduled,

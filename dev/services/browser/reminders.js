@@ -10,7 +10,6 @@ export function createReminders() {
   }
 
   return {
-    requestPermission: async () => true,
     async schedule({ id, title, body, timestamp }) {
       cancel(id);
       const showReminder = () => showSystemNotice(`${title}\n${body}`);

@@ -36,7 +36,6 @@ function createLocation(state) {
 
 function createReminders(state) {
   return {
-    requestPermission: async () => state.allowsNotifications,
     async schedule(reminder) {
       if (reminder.timestamp <= Date.now()) {
         throw new RangeError(
@@ -59,7 +58,7 @@ function createReminders(state) {
  *
  * `controls` scripts the phone:
  * - `state`: assign `locationPermission`, `locationAnswer` (the reply to the
- *   prompt), `position`, `allowsNotifications` or `initialUrl`; read
+ *   prompt), `position` or `initialUrl`; read
  *   `clipboardText`, `keepAwakeTags` or `scheduledReminders`.
  * - `setOnline(isOnline)` and `openUrl(url)` call the app's listeners.
  * - `queuePickedFile({name, bytes, mediaType})` sets the next result of either
@@ -79,7 +78,6 @@ export function createMemoryServices({
     locationPermission: 'undetermined',
     locationAnswer: 'granted',
     position: { lat: 39.74, lng: -104.99 },
-    allowsNotifications: true,
     initialUrl: null,
     clipboardText: null,
     keepAwakeTags: new Set(),

@@ -1,6 +1,5 @@
 import { useDispatch, useSelector } from 'react-redux';
 import { useAlertPermission } from '../../hooks/useAlertPermission';
-import { useServices } from '../../hooks/useServices';
 import {
   permissionPromptDismissed,
   selectIsPermissionPromptDismissed,
@@ -9,18 +8,14 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { FieldRow } from '../FieldRow';
 import { ThemedText } from '../ThemedText';
+import { AlertPermissionButton } from './AlertPermissionButton';
 
 /** Gives the reason for the permission and asks for it. Takes useAlertPermission()'s result. */
-export function AlertPermissionPrompt({
-  wasRefused,
-  requestPermission,
-  onDismiss,
-}) {
-  const { linking } = useServices();
+export function AlertPermissionPrompt({ permission, onDismiss }) {
   return (
     <Card title="Alerts are off">
       <ThemedText color="textMuted">
-        {wasRefused
+        {permission.wasRefused
           ? 'Allow notifications for Jumpbag in your phone’s settings. Until then, they still appear behind the bell.'
           : 'Turn them on to hear about protocol changes and messages from your admins.'}
       </ThemedText>
@@ -33,13 +28,7 @@ export function AlertPermissionPrompt({
             onPress={onDismiss}
           />
         )}
-        <Button
-          isCompact
-          label={wasRefused ? 'Open settings' : 'Turn on alerts'}
-          onPress={
-            wasRefused ? () => linking.openSettings() : requestPermission
-          }
-        />
+        <AlertPermissionButton permission={permission} />
       </FieldRow>
     </Card>
   );
@@ -55,7 +44,7 @@ export function AlertPermissionCard() {
   }
   return (
     <AlertPermissionPrompt
-      {...permission}
+      permission={permission}
       onDismiss={() => dispatch(permissionPromptDismissed())}
     />
   );

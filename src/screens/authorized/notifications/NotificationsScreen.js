@@ -56,7 +56,9 @@ export function NotificationsScreen({ navigation }) {
           />
         )}
         header={
-          !permission.isGranted && <AlertPermissionPrompt {...permission} />
+          !permission.isGranted && (
+            <AlertPermissionPrompt permission={permission} />
+          )
         }
         empty={
           <SyncedEmptyState

@@ -1,13 +1,12 @@
 import BellOff from 'lucide-react-native/icons/bell-off';
-import { Button, Notice } from '../../../../components';
+import { Notice } from '../../../../components';
+import { AlertPermissionButton } from '../../../../components/notifications/AlertPermissionButton';
 import { useAlertPermission } from '../../../../hooks/useAlertPermission';
-import { useServices } from '../../../../hooks/useServices';
 
 /** Asks in place, because a system prompt at the start would cover a running timer. */
 export function AlertsOffNotice() {
-  const { linking } = useServices();
-  const { isGranted, wasRefused, requestPermission } = useAlertPermission();
-  if (isGranted) {
+  const permission = useAlertPermission();
+  if (permission.isGranted) {
     return null;
   }
   return (
@@ -15,12 +14,7 @@ export function AlertsOffNotice() {
       icon={BellOff}
       message="Alerts are off. You get no reminder while the phone is locked or another app is open."
     >
-      <Button
-        isCompact
-        variant="secondary"
-        label={wasRefused ? 'Open settings' : 'Turn on alerts'}
-        onPress={wasRefused ? () => linking.openSettings() : requestPermission}
-      />
+      <AlertPermissionButton variant="secondary" permission={permission} />
     </Notice>
   );
 }
