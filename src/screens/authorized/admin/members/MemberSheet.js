@@ -70,6 +70,21 @@ export function MemberSheet({ member, onClose }) {
     }
   };
 
+  if (pendingAction) {
+    return (
+      <ConfirmSheet
+        isVisible
+        title={pendingAction.title}
+        message={pendingAction.message}
+        confirmLabel={pendingAction.confirmLabel}
+        isDestructive={pendingAction.isDestructive}
+        isLoading={adminAction.isRunning}
+        errorText={adminAction.errorText}
+        onConfirm={confirmAction}
+        onClose={() => setPendingAction(null)}
+      />
+    );
+  }
   return (
     <BottomSheet isVisible title="Member" onClose={onClose}>
       <MemberRow member={member} />
@@ -85,19 +100,6 @@ export function MemberSheet({ member, onClose }) {
           }}
         />
       ))}
-      {pendingAction && (
-        <ConfirmSheet
-          isVisible
-          title={pendingAction.title}
-          message={pendingAction.message}
-          confirmLabel={pendingAction.confirmLabel}
-          isDestructive={pendingAction.isDestructive}
-          isLoading={adminAction.isRunning}
-          errorText={adminAction.errorText}
-          onConfirm={confirmAction}
-          onClose={() => setPendingAction(null)}
-        />
-      )}
     </BottomSheet>
   );
 }
