@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   title: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    columnGap: spacing.xs,
+    columnGap: 6,
     pointerEvents: 'box-none',
   },
   nameTarget: {

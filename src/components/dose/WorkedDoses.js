@@ -51,10 +51,9 @@ function ExampleDose({ doseText }) {
 /**
  * What `doseRow` gives at four weights, so that an admin sees a misplaced
  * decimal point before publishing. Empty while the row is invalid. It sits
- * under the row's rule, which names the concentration. `isCompact` is for half
- * of a phone's width.
+ * under the row's rule, which names the concentration.
  */
-export function WorkedDoses({ doseRow, isCompact = false }) {
+export function WorkedDoses({ doseRow }) {
   const examples = isDoseRowSupported(doseRow) && listExamples(doseRow);
   if (!examples) {
     return null;
@@ -62,11 +61,7 @@ export function WorkedDoses({ doseRow, isCompact = false }) {
   return (
     <View role="group" aria-label="Worked doses" style={styles.table}>
       {examples.map(({ weightKg, doseText }) => (
-        <View
-          key={weightKg}
-          accessible
-          style={[styles.cell, isCompact && styles.compactCell]}
-        >
+        <View key={weightKg} accessible style={styles.cell}>
           <ThemedText variant="captionBold" color="textMuted">
             {formatKilograms(weightKg)}
           </ThemedText>
@@ -90,6 +85,5 @@ export function WorkedDoses({ doseRow, isCompact = false }) {
 const styles = StyleSheet.create({
   table: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   cell: { flexGrow: 1, flexShrink: 1, alignItems: 'center' },
-  compactCell: { minWidth: '45%' },
   text: { textAlign: 'center' },
 });

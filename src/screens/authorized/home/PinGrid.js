@@ -150,5 +150,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginVertical: -spacing.md,
   },
-  label: { flex: 1, marginTop: 0 },
+  label: { flex: 1, marginTop: 0, paddingVertical: spacing.md },
 });

@@ -10,6 +10,8 @@ import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { revealDoorCodes } from '../../../redux/doorCodeThunks';
 
 const REVEAL_SECONDS = 15;
+// The code is already large, and shares its row with the label.
+const MAX_CODE_SCALE = 1.2;
 
 // The same for every code, so that it does not give away the length.
 const MASK = '••••';
@@ -66,7 +68,12 @@ export function DoorCodeRow({ hospitalId, codeIndex, label }) {
           : `Show ${label} door code`
       }
       trailing={
-        <ThemedText variant="dose" color="doseText" style={styles.code}>
+        <ThemedText
+          variant="dose"
+          color="doseText"
+          maxFontSizeMultiplier={MAX_CODE_SCALE}
+          style={styles.code}
+        >
           {visibleCode ?? MASK}
         </ThemedText>
       }

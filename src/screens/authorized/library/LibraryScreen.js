@@ -20,7 +20,7 @@ import { selectSyncStatus } from '../../../redux/slices/syncSlice';
 import { getContentType, TYPES_BY_MODE } from '../../../utils/contentTypes';
 import { formatCount } from '../../../utils/text';
 import { formatVersion } from './ContentScreen';
-import { listLibraryEntries, sortEntries } from './libraryEntries';
+import { compareNewestFirst, listLibraryEntries } from './libraryEntries';
 
 const RECENTLY_UPDATED_COUNT = 5;
 
@@ -32,12 +32,21 @@ export function LibraryScreen({ navigation }) {
     state => selectSyncStatus(state).lastSyncedAt !== null,
   );
   const refresh = useSyncRefresh();
+  const lists = useMemo(
+    () =>
+      TYPES_BY_MODE[mode].map(type => ({
+        ...getContentType({ type, mode }),
+        type,
+        entryCount: listLibraryEntries(items, documents, { type, mode }).length,
+      })),
+    [items, documents, mode],
+  );
   const recentlyUpdatedItems = useMemo(
     () =>
-      sortEntries(
-        items.filter(item => item.mode === mode && item.status === 'published'),
-        'updated',
-      ).slice(0, RECENTLY_UPDATED_COUNT),
+      items
+        .filter(item => item.mode === mode && item.status === 'published')
+        .sort(compareNewestFirst)
+        .slice(0, RECENTLY_UPDATED_COUNT),
     [items, mode],
   );
 
@@ -56,24 +65,15 @@ export function LibraryScreen({ navigation }) {
     >
       {hasSynced ? (
         <RowGroup>
-          {TYPES_BY_MODE[mode].map(type => {
-            const { icon, pluralLabel } = getContentType({ type, mode });
-            const entryCount = listLibraryEntries(items, documents, {
-              type,
-              mode,
-            }).length;
-            return (
-              <ListRow
-                key={type}
-                icon={icon}
-                title={pluralLabel}
-                subtitle={formatCount(entryCount, 'item')}
-                onPress={() =>
-                  navigation.navigate('LibraryList', { type, mode })
-                }
-              />
-            );
-          })}
+          {lists.map(({ type, icon, pluralLabel, entryCount }) => (
+            <ListRow
+              key={type}
+              icon={icon}
+              title={pluralLabel}
+              subtitle={formatCount(entryCount, 'item')}
+              onPress={() => navigation.navigate('LibraryList', { type, mode })}
+            />
+          ))}
         </RowGroup>
       ) : (
         <SyncedEmptyState />

@@ -37,14 +37,16 @@ export function listLibraryEntries(items, documents, { type, mode }) {
   return [...itemEntries, ...documentEntries];
 }
 
+// Timestamps are fixed-width UTC, so they order as strings.
+export const compareNewestFirst = (first, second) =>
+  Number(first.updatedAt < second.updatedAt) -
+  Number(first.updatedAt > second.updatedAt);
+
 /** Returns a sorted copy. `sort` is 'title', or 'updated' for newest first. */
 export function sortEntries(entries, sort) {
   const entriesByTitle = sortNaturally(entries, entry => entry.title);
   return sort === 'updated'
-    ? entriesByTitle.sort(
-        (first, second) =>
-          Date.parse(second.updatedAt) - Date.parse(first.updatedAt),
-      )
+    ? entriesByTitle.sort(compareNewestFirst)
     : entriesByTitle;
 }
 

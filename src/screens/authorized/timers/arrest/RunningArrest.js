@@ -20,6 +20,7 @@ import {
   logEvent,
   selectArrestSettings,
 } from '../../../../redux/timerThunks';
+import { bindUnits } from '../../../../utils/quantityText';
 import { formatCount } from '../../../../utils/text';
 import { countEvents, findCurrentRosc } from '../../../../utils/timers';
 import { ClockCard } from '../parts/ClockCard';
@@ -107,7 +108,7 @@ export function RunningArrest({ timer }) {
 
   // On a small phone the shock's card is out of view.
   const shockLabel = shock.doseText
-    ? `Shock ${shock.doseText.amountText}`
+    ? bindUnits(`Shock ${shock.doseText.amountText}`)
     : 'Shock';
 
   // The log takes the text of this render, so no later change can alter it.

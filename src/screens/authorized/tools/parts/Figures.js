@@ -2,6 +2,9 @@ import { StyleSheet, View } from 'react-native';
 import { ThemedText } from '../../../../components';
 import { spacing } from '../../../../styles';
 
+// Any larger, and a range such as 82.5–330 breaks across lines.
+const MAX_SCALES = { result: 1.3, dose: 2 };
+
 /** Labelled `figures`, side by side while they fit. `variant` is their text variant. */
 export function Figures({ figures, variant = 'result' }) {
   return (
@@ -11,7 +14,11 @@ export function Figures({ figures, variant = 'result' }) {
           <ThemedText variant="overline" color="textMuted">
             {label}
           </ThemedText>
-          <ThemedText variant={variant} color="doseText">
+          <ThemedText
+            variant={variant}
+            color="doseText"
+            maxFontSizeMultiplier={MAX_SCALES[variant]}
+          >
             {text}
           </ThemedText>
           {detail ? (
