@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { ThemedText, Touchable } from '..';
 import { formatRoute } from '../../calculators';
-import { sizes, spacing, textVariants } from '../../styles';
+import { sizes, textVariants } from '../../styles';
 
 // Grows the name's touch target to 48 without moving the text.
 const NAME_OVERHANG =

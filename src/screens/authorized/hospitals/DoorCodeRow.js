@@ -11,7 +11,7 @@ import { revealDoorCodes } from '../../../redux/doorCodeThunks';
 
 const REVEAL_SECONDS = 15;
 // The code is already large, and shares its row with the label.
-const MAX_CODE_SCALE = 1.2;
+const MAX_CODE_SCALE = 1.4;
 
 // The same for every code, so that it does not give away the length.
 const MASK = '••••';

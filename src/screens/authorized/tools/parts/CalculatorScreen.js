@@ -7,7 +7,7 @@ import { useKeyboardVisibility } from '../../../../hooks/useKeyboardVisibility';
 import { ResultCard } from './ResultCard';
 import { ResultFooter } from './ResultFooter';
 
-// In a shorter window the result card starts below the visible area.
+// In a shorter window, or under larger text, the result card starts below the visible area.
 const MIN_TALL_WINDOW_HEIGHT = 780;
 
 /**
@@ -68,7 +68,8 @@ export function CalculatorScreen({
   afterResult,
   children,
 }) {
-  const isShortWindow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isShortWindow = height / fontScale < MIN_TALL_WINDOW_HEIGHT;
   const showsSummary = useKeyboardVisibility() || isShortWindow || pinsResult;
   const resultLines = result ? listResultLines(result) : [];
   useAnnouncement(resultLines.join('. '));
