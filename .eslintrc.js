@@ -78,7 +78,7 @@ module.exports = {
   root: true,
   extends: ['@react-native', 'plugin:react-native-a11y/basic'],
   env: { es2021: true },
-  ignorePatterns: ['server/', 'screenshots/*.png', 'src/api/schema.d.ts'],
+  ignorePatterns: ['/server/', 'src/api/schema.d.ts'],
   rules: {
     'no-undef': 'error',
     'no-unused-vars': ['error', { ignoreRestSiblings: true }],
