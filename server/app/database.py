@@ -4,6 +4,7 @@ from typing import Annotated, Any, ClassVar
 
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
+from pydantic_core import from_json
 from sqlalchemy import URL, DateTime, MetaData, Text, make_url
 from sqlalchemy.ext.asyncio import (
     AsyncEngine,
@@ -66,6 +67,8 @@ def create_database_engine(settings: Settings) -> AsyncEngine:
         pool_recycle=POOL_RECYCLE_SECONDS,
         # Statement parameters include door codes and must stay out of exception messages.
         hide_parameters=True,
+        # Parsing stored JSON is a large part of a full sync, and this parser is the faster one.
+        json_deserializer=from_json,
         connect_args=CONNECTION_OPTIONS | {"options": " ".join(server_options)},
     )
 
@@ -86,6 +89,14 @@ async def open_request_session(connection: HTTPConnection) -> AsyncIterator[Asyn
         await session.commit()
 
 
+async def open_reserved_session(connection: HTTPConnection) -> AsyncIterator[AsyncSession]:
+    """Like `open_request_session`, but keep one connection for all of the transactions."""
+    state = connection.app.state
+    async with state.engine.connect() as reserved, state.session_factory(bind=reserved) as session:
+        yield session
+        await session.commit()
+
+
 async def release_connection(session: AsyncSession) -> None:
     """End the current transaction and return its connection to the pool.
 
@@ -97,6 +108,10 @@ async def release_connection(session: AsyncSession) -> None:
 
 # The "function" scope commits before the response is sent, so a failed commit yields a 5xx.
 DatabaseSession = Annotated[AsyncSession, Depends(open_request_session, scope="function")]
+
+# For a request of several transactions and no slow work. In a burst it queues for the pool once,
+# instead of holding its results in memory while it queues again.
+ReservedDatabaseSession = Annotated[AsyncSession, Depends(open_reserved_session, scope="function")]
 
 # For work that outlives the request's transaction: streamed responses and background tasks.
 DatabaseSessionFactory = Annotated[SessionFactory, Depends(get_session_factory)]

@@ -1,4 +1,5 @@
 import logging
+import re
 import secrets
 import time
 
@@ -7,14 +8,14 @@ from starlette.datastructures import Headers, MutableHeaders
 from starlette.requests import ClientDisconnect
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
+from app.documents.limits import MAX_PDF_BYTES, MEBIBYTE
 from app.errors import ApiError, build_error_response
 from app.logs import current_request_id, format_exception, summarize_exception
 
-MEBIBYTE = 1024 * 1024
 JSON_BODY_LIMIT_BYTES = MEBIBYTE
 # The largest file plus multipart overhead. Each upload route enforces its own exact limit.
-UPLOAD_BODY_LIMIT_BYTES = 26 * MEBIBYTE
-UPLOAD_PATH_PREFIXES = ("/documents", "/images", "/imports")
+UPLOAD_BODY_LIMIT_BYTES = MAX_PDF_BYTES + MEBIBYTE
+UPLOAD_PATH_PATTERN = re.compile(r"/documents(/[^/]+)?|/images|/imports/[^/]+")
 
 DATABASE_UNAVAILABLE_ERRORS = (
     database_errors.OperationalError,
@@ -94,7 +95,7 @@ class BodyLimitMiddleware:
 
         headers = Headers(scope=scope)
         is_multipart = headers.get("content-type", "").startswith("multipart/form-data")
-        is_upload = is_multipart and scope["path"].startswith(UPLOAD_PATH_PREFIXES)
+        is_upload = is_multipart and UPLOAD_PATH_PATTERN.fullmatch(scope["path"])
         limit_bytes = UPLOAD_BODY_LIMIT_BYTES if is_upload else JSON_BODY_LIMIT_BYTES
         received_bytes = 0
 

@@ -19,11 +19,11 @@ from pydantic import ValidationError
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.concurrency import run_in_threadpool
 
-from app.auth.dependencies import check_active, check_admin
+from app.auth.dependencies import check_admin
 from app.database import release_connection
+from app.documents.limits import MEBIBYTE
 from app.errors import ApiError, build_validation_error, describe_field_errors
-from app.middleware import MEBIBYTE
-from app.organizations.changes import begin_change
+from app.organizations.member_service import begin_authorized_change
 from app.organizations.models import Member
 from app.schemas import MAXIMUM_TITLE_LENGTH, UNSTORABLE_CHARACTER_PATTERN, ApiModel
 
@@ -112,6 +112,5 @@ def clean_file_name(file_name: str) -> str:
 
 async def begin_change_after_upload(session: AsyncSession, admin: Member) -> None:
     """Lock the organization and authorize `admin` again, since a transfer can take minutes."""
-    await begin_change(session, admin.org_id)
-    await session.refresh(admin, ["role", "status"])
-    check_admin(check_active(admin))
+    await begin_authorized_change(session, admin)
+    check_admin(admin)

@@ -1,6 +1,7 @@
 """Behaviour that every route shares."""
 
 import logging
+from uuid import uuid4
 
 import psycopg
 import pytest
@@ -81,6 +82,11 @@ def test_refuses_json_body_over_1_mb(client, is_chunked):
     body = b" " * (1024 * 1024 + 1)
     content = iter([body]) if is_chunked else body
     response = client.post("/auth/login", content=content, headers=JSON_HEADERS)
+    assert read_error(response) == (413, "body_too_large")
+
+
+def test_a_form_gets_no_larger_limit_on_a_json_route(client):
+    response = client.post(f"/documents/{uuid4()}/split", files={"file": bytes(1024 * 1024)})
     assert read_error(response) == (413, "body_too_large")
 
 

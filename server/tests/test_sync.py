@@ -1,6 +1,7 @@
 from uuid import UUID
 
 import pytest
+from sqlalchemy import event
 
 from app.content import service as content_service
 from app.content.schemas import ContentUpdate
@@ -223,3 +224,16 @@ def test_the_statement_count_of_a_full_sync_is_constant(admin, executed_statemen
         return len(executed_statements)
 
     assert add_records_and_count_statements(1) == add_records_and_count_statements(4)
+
+
+def test_a_full_sync_queues_for_the_pool_once(app, member):
+    checkouts = []
+
+    def record_checkout(*arguments):
+        checkouts.append(arguments)
+
+    event.listen(app.state.engine.sync_engine, "checkout", record_checkout)
+    fetch_changes(member)
+    event.remove(app.state.engine.sync_engine, "checkout", record_checkout)
+
+    assert len(checkouts) == 1

@@ -56,7 +56,7 @@ async def invite_member(
     await mailer.send_mails([mail])
 
 
-async def begin_roster_change(session: AsyncSession, actor: Member) -> datetime:
+async def begin_authorized_change(session: AsyncSession, actor: Member) -> datetime:
     """Lock the organization and reload `actor`, whom another admin may just have changed."""
     changed_at = await begin_change(session, actor.org_id)
     await session.refresh(actor, ["role", "status"])
@@ -85,7 +85,7 @@ async def check_not_last_admin(session: AsyncSession, member: Member) -> None:
 async def change_role(
     session: AsyncSession, admin: Member, member_id: UUID, role: MemberRole
 ) -> Member:
-    changed_at = await begin_roster_change(session, admin)
+    changed_at = await begin_authorized_change(session, admin)
     member = await load_managed_member(session, admin, member_id)
     if member.role != role:
         await check_not_last_admin(session, member)
@@ -100,7 +100,7 @@ async def deactivate_member(session: AsyncSession, member: Member) -> None:
 
 
 async def remove_member(session: AsyncSession, admin: Member, member_id: UUID) -> None:
-    await begin_roster_change(session, admin)
+    await begin_authorized_change(session, admin)
     member = await load_managed_member(session, admin, member_id)
     await check_not_last_admin(session, member)
     await deactivate_member(session, member)
@@ -111,7 +111,7 @@ async def leave_organization(
     session: AsyncSession, member: Member, *, deletes_organization: bool
 ) -> None:
     """End the caller's membership. The only member must confirm with `deletes_organization`."""
-    await begin_roster_change(session, member)
+    await begin_authorized_change(session, member)
     is_only_member = await session.scalar(select_other_members(member)) is None
     if is_only_member and not deletes_organization:
         raise ApiError(

@@ -4,8 +4,8 @@ from fastapi import APIRouter, Query, Response
 from pydantic import BeforeValidator
 from pydantic_core import to_json
 
-from app.auth.dependencies import CurrentMember, SignInId
-from app.database import DatabaseSession
+from app.auth.dependencies import SignInId
+from app.database import ReservedDatabaseSession
 from app.schemas import Timestamp
 from app.sync import service
 from app.sync.schemas import SyncResponse
@@ -21,8 +21,8 @@ Cursor = Annotated[
 
 @router.get("/sync", response_model=SyncResponse)
 async def get_changes(
-    member: CurrentMember, sign_in_id: SignInId, session: DatabaseSession, since: Cursor = None
+    sign_in_id: SignInId, session: ReservedDatabaseSession, since: Cursor = None
 ) -> Response:
-    changes = await service.get_changes(session, member, sign_in_id, since)
+    changes = await service.get_changes(session, sign_in_id, since)
     # Returning a Response skips the validation of the stored snapshots.
     return Response(to_json(changes), media_type="application/json")

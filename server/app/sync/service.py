@@ -16,7 +16,6 @@ from sqlalchemy.orm import InstrumentedAttribute
 from app.auth.dependencies import load_member
 from app.content.queries import match_visible_items
 from app.content.responses import JsonObject, serialize_items
-from app.database import release_connection
 from app.documents.visibility import get_document_changes
 from app.hospitals.models import Hospital
 from app.hospitals.schemas import HospitalResponse
@@ -41,11 +40,12 @@ LAST_SYNC_RESOLUTION = timedelta(minutes=1)
 
 
 async def get_changes(
-    session: AsyncSession, member: Member, sign_in_id: UUID, since: datetime | None
+    session: AsyncSession, sign_in_id: UUID, since: datetime | None
 ) -> JsonObject:
     """Return the fields of a SyncResponse, keyed by their JSON names."""
     now = datetime.now(UTC)
-    # Authentication read the member and the organization in one statement, hence one snapshot.
+    # Reads the member and the organization in one statement, hence one snapshot.
+    member = await load_member(session, sign_in_id)
     if since == member.organization.changed_at:
         response = _build_empty_response(member)
         if member.last_synced_at and now - member.last_synced_at < LAST_SYNC_RESOLUTION:
@@ -55,7 +55,7 @@ async def get_changes(
         member = await load_member(session, sign_in_id)
         cursor = since if await _is_valid_cursor(session, member, since) else None
         response = await _read_changes(session, member, cursor)
-        await release_connection(session)
+        await session.commit()
 
     await session.execute(update(Member).where(Member.id == member.id).values(last_synced_at=now))
     return response

@@ -1,10 +1,9 @@
+from sqlalchemy import text
 from sqlalchemy.ext.asyncio import AsyncSession
-
-from app.database import release_connection
 
 
 async def begin_snapshot(session: AsyncSession) -> None:
     """Start a transaction whose statements all read the same committed state."""
-    await release_connection(session)
+    await session.commit()
     session.expunge_all()
-    await session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    await session.execute(text("SET TRANSACTION ISOLATION LEVEL REPEATABLE READ, READ ONLY"))
