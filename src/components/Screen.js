@@ -8,12 +8,16 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MaxFontScaleContext } from '../hooks/useFontScale';
 import { SurfaceContext } from '../hooks/useSurfaceColor';
 import { useTheme } from '../hooks/useTheme';
 import { contentColumn, spacing } from '../styles';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenHeader } from './ScreenHeader';
 import { RunningTimerBar } from './timers/RunningTimerBar';
+
+// Fixed bars at a larger scale would leave the body no room above the keyboard.
+const MAX_BAR_FONT_SCALE = 1.3;
 
 /**
  * The frame of every screen: header, offline banner, body and footer, clear of
@@ -55,9 +59,11 @@ export function Screen({
         },
       ]}
     >
-      <ScreenHeader {...headerProps}>{headerContent}</ScreenHeader>
-      <RunningTimerBar />
-      <OfflineBanner />
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <ScreenHeader {...headerProps}>{headerContent}</ScreenHeader>
+        <RunningTimerBar />
+        <OfflineBanner />
+      </MaxFontScaleContext>
       <SurfaceContext value="page">
         {isScrollable ? (
           <ScrollView
@@ -86,7 +92,13 @@ export function Screen({
           ],
         ]}
       >
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View style={styles.footer}>
+            <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+              {footer}
+            </MaxFontScaleContext>
+          </View>
+        ) : null}
       </View>
     </KeyboardAvoidingView>
   );

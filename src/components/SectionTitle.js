@@ -17,7 +17,12 @@ export function SectionTitle({ title, action }) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 10 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: 10,
+  },
   bar: { width: 4, height: 22 },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: '55%' },
 });

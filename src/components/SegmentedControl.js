@@ -5,6 +5,9 @@ import { ThemedIcon } from './ThemedIcon';
 import { ThemedText } from './ThemedText';
 import { Touchable } from './Touchable';
 
+// Segments cannot stack, so a larger label would break inside a word.
+const MAX_LABEL_SCALE = 1.3;
+
 /** One choice among a few `options` of `{value, label, icon?}`. `label` names the group for screen readers. */
 export function SegmentedControl({ label, options, value, onChange, style }) {
   const { colors } = useTheme();
@@ -34,7 +37,12 @@ export function SegmentedControl({ label, options, value, onChange, style }) {
               {option.icon && (
                 <ThemedIcon icon={option.icon} color={color} size={18} />
               )}
-              <ThemedText variant="bodyBold" color={color} style={styles.label}>
+              <ThemedText
+                variant="bodyBold"
+                color={color}
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
+                style={styles.label}
+              >
                 {option.label}
               </ThemedText>
             </View>

@@ -1,4 +1,6 @@
+import { useContext } from 'react';
 import { Text } from 'react-native';
+import { MaxFontScaleContext } from '../hooks/useFontScale';
 import { useTheme } from '../hooks/useTheme';
 import { textVariants } from '../styles';
 
@@ -10,8 +12,10 @@ export function ThemedText({
   ...textProps
 }) {
   const { colors } = useTheme();
+  const maxFontScale = useContext(MaxFontScaleContext);
   return (
     <Text
+      maxFontSizeMultiplier={maxFontScale}
       style={[textVariants[variant], { color: colors[color] }, style]}
       {...textProps}
     />

@@ -10,6 +10,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MaxFontScaleContext } from '../../hooks/useFontScale';
 import { SurfaceContext } from '../../hooks/useSurfaceColor';
 import { useTheme } from '../../hooks/useTheme';
 import { contentColumn, radius, spacing } from '../../styles';
@@ -112,7 +113,9 @@ export function BottomSheet({ isVisible, ...panelProps }) {
       onRequestClose={panelProps.onClose}
     >
       <SurfaceContext value="sheet">
-        <SheetPanel {...panelProps} />
+        <MaxFontScaleContext value={null}>
+          <SheetPanel {...panelProps} />
+        </MaxFontScaleContext>
       </SurfaceContext>
     </Modal>
   );
