@@ -5,6 +5,7 @@ import pytest
 
 from app.organizations.changes import begin_change
 from tests.builders import create_account, get_invite_code, read_error, read_json
+from tests.content_builders import create_item, create_medication, delete_item, read_invalid_fields
 
 
 def update_settings(admin, **settings):
@@ -98,3 +99,25 @@ def test_change_timestamp_increases_when_clock_is_behind(admin, database, run_jo
         return timestamps
 
     assert [timestamp.microsecond for timestamp in run_job(commit_two_changes)] == [1000, 2000]
+
+
+def put_arrest_settings(admin, protocol, medication):
+    arrest = {"protocolId": protocol["id"], "adultShockRowIds": [medication["doseRows"][0]["id"]]}
+    return admin.put(f"/organizations/{admin.org_id}", json={"settings": {"arrest": arrest}})
+
+
+def test_arrest_settings_refuse_the_records_of_another_organization(admin, other_admin):
+    response = put_arrest_settings(admin, create_item(other_admin), create_medication(other_admin))
+
+    assert read_invalid_fields(response) == {
+        "settings.arrest.protocolId",
+        "settings.arrest.adultShockRowIds",
+    }
+
+
+def test_arrest_settings_can_be_saved_again_after_their_dose_is_deleted(admin):
+    protocol, medication = create_item(admin), create_medication(admin)
+    read_json(put_arrest_settings(admin, protocol, medication))
+    delete_item(admin, medication)
+
+    assert put_arrest_settings(admin, protocol, medication).is_success

@@ -6,6 +6,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.auth.models import User
 from app.auth.tokens import build_token_invalid_error
 from app.errors import ApiError
+from app.organizations.arrest_references import check_arrest_references
 from app.organizations.changes import begin_change
 from app.organizations.models import Member, MemberRole, MemberStatus, Organization
 from app.organizations.schemas import OrganizationUpdateRequest
@@ -91,6 +92,8 @@ async def update_organization(
     if request.name is not None:
         organization.name = request.name
     if request.settings is not None:
+        if request.settings.arrest is not None:
+            await check_arrest_references(session, organization, request.settings.arrest)
         sent_settings = request.settings.model_dump(
             mode="json", include=request.settings.model_fields_set
         )
