@@ -9,7 +9,7 @@ from starlette.exceptions import HTTPException
 
 from app.schemas import ErrorResponse
 
-MAXIMUM_FIELD_ERROR_COUNT = 100
+MAX_FIELD_ERROR_COUNT = 100
 DEFAULT_FIELD_TEXT = "This value isn’t valid."
 
 # Templates are filled from the `ctx` of a Pydantic error.
@@ -70,7 +70,7 @@ def describe_field_errors(
     for error in errors:
         path = ".".join(str(segment) for segment in error["loc"][location_offset:])
         fields.setdefault(path or "root", describe_field_error(error))
-        if len(fields) == MAXIMUM_FIELD_ERROR_COUNT:
+        if len(fields) == MAX_FIELD_ERROR_COUNT:
             break
     return fields
 

@@ -15,7 +15,7 @@ from pydantic import (
 )
 from pydantic.alias_generators import to_camel
 
-MAXIMUM_TITLE_LENGTH = 200
+MAX_TITLE_LENGTH = 200
 
 # PostgreSQL rejects NUL, and an unpaired surrogate cannot be encoded as UTF-8.
 UNSTORABLE_CHARACTER_PATTERN = re.compile("[\x00\ud800-\udfff]")
@@ -40,7 +40,7 @@ Timestamp = Annotated[
 ]
 
 Title = Annotated[
-    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAXIMUM_TITLE_LENGTH)
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_TITLE_LENGTH)
 ]
 
 

@@ -5,8 +5,8 @@ from fastapi.requests import HTTPConnection
 from pydantic import AnyUrl, Field, HttpUrl, SecretStr, UrlConstraints, field_validator
 from pydantic_settings import BaseSettings, NoDecode, SettingsConfigDict
 
-MINIMUM_SECRET_LENGTH = 32
-MINIMUM_DISTINCT_SECRET_CHARACTERS = 8
+MIN_SECRET_LENGTH = 32
+MIN_DISTINCT_SECRET_CHARACTERS = 8
 PLACEHOLDER_SECRET_MARKERS = ("changeme", "change-me", "change_me", "changethis", "placeholder")
 
 SmtpUrl = Annotated[AnyUrl, UrlConstraints(allowed_schemes=["smtp", "smtps"], host_required=True)]
@@ -36,12 +36,12 @@ class Settings(DatabaseSettings):
     def reject_weak_secret(cls, secret: SecretStr) -> SecretStr:
         value = secret.get_secret_value()
         if (
-            len(value) < MINIMUM_SECRET_LENGTH
-            or len(set(value)) < MINIMUM_DISTINCT_SECRET_CHARACTERS
+            len(value) < MIN_SECRET_LENGTH
+            or len(set(value)) < MIN_DISTINCT_SECRET_CHARACTERS
             or any(marker in value.lower() for marker in PLACEHOLDER_SECRET_MARKERS)
         ):
             raise ValueError(
-                f"JWT_SECRET must be a random value of at least {MINIMUM_SECRET_LENGTH} "
+                f"JWT_SECRET must be a random value of at least {MIN_SECRET_LENGTH} "
                 "characters; generate one with `openssl rand -hex 32`"
             )
         return secret

@@ -25,7 +25,7 @@ from app.documents.limits import MEBIBYTE
 from app.errors import ApiError, build_validation_error, describe_field_errors
 from app.organizations.member_service import begin_authorized_change
 from app.organizations.models import Member
-from app.schemas import MAXIMUM_TITLE_LENGTH, UNSTORABLE_CHARACTER_PATTERN, ApiModel
+from app.schemas import MAX_TITLE_LENGTH, UNSTORABLE_CHARACTER_PATTERN, ApiModel
 
 MAX_FIELD_COUNT = 20
 MAX_FIELD_BYTES = 16 * 1024
@@ -107,7 +107,7 @@ def check_file_size(size_bytes: int, max_file_bytes: int) -> None:
 def clean_file_name(file_name: str) -> str:
     # React Native percent-encodes the name. PureWindowsPath splits at both kinds of slash.
     name = PureWindowsPath(UNSTORABLE_CHARACTER_PATTERN.sub("", unquote(file_name))).name
-    return " ".join(name.split())[:MAXIMUM_TITLE_LENGTH] or "Untitled"
+    return " ".join(name.split())[:MAX_TITLE_LENGTH] or "Untitled"
 
 
 async def begin_change_after_upload(session: AsyncSession, admin: Member) -> None:

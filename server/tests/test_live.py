@@ -3,7 +3,7 @@ from uuid import UUID, uuid4
 import pytest
 from fastapi.testclient import TestClient
 
-from app.live.hub import MAXIMUM_QUEUED_MESSAGES, CloseCode, Subscriber
+from app.live.hub import MAX_QUEUED_MESSAGES, CloseCode, Subscriber
 from app.main import create_app
 from app.organizations.changes import begin_change
 from tests.builders import read_json
@@ -83,7 +83,7 @@ def test_sign_out_closes_socket(member):
 
 def test_queue_of_stalled_client_is_bounded():
     subscriber = Subscriber(uuid4(), uuid4(), uuid4())
-    for _ in range(MAXIMUM_QUEUED_MESSAGES * 2):
+    for _ in range(MAX_QUEUED_MESSAGES * 2):
         subscriber.enqueue_message("{}")
     messages = [subscriber.queue.get_nowait() for _ in range(subscriber.queue.qsize())]
-    assert messages[MAXIMUM_QUEUED_MESSAGES:] == [CloseCode.TRY_AGAIN_LATER]
+    assert messages[MAX_QUEUED_MESSAGES:] == [CloseCode.TRY_AGAIN_LATER]

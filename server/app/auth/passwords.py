@@ -4,9 +4,9 @@ import bcrypt
 
 from app.settings import Settings
 
-MINIMUM_PASSWORD_LENGTH = 8
+MIN_PASSWORD_LENGTH = 8
 # bcrypt refuses longer input.
-MAXIMUM_PASSWORD_BYTES = 72
+MAX_PASSWORD_BYTES = 72
 
 
 async def hash_password(password: str, settings: Settings) -> str:
@@ -15,7 +15,7 @@ async def hash_password(password: str, settings: Settings) -> str:
 
 
 async def verify_password(password: str, password_hash: str | None, settings: Settings) -> bool:
-    if len(password.encode()) > MAXIMUM_PASSWORD_BYTES:
+    if len(password.encode()) > MAX_PASSWORD_BYTES:
         return False
     if password_hash is None:
         # Takes as long as a real check, so the latency does not reveal whether the account exists.

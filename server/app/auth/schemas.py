@@ -4,7 +4,7 @@ from uuid import UUID
 from email_validator import EmailNotValidError, validate_email
 from pydantic import AfterValidator, StringConstraints
 
-from app.auth.passwords import MAXIMUM_PASSWORD_BYTES, MINIMUM_PASSWORD_LENGTH
+from app.auth.passwords import MAX_PASSWORD_BYTES, MIN_PASSWORD_LENGTH
 from app.schemas import ApiModel, ResponseModel, Title
 
 
@@ -17,11 +17,11 @@ def normalize_email(email: str) -> str:
 
 
 def check_password_length(password: str) -> str:
-    if len(password) < MINIMUM_PASSWORD_LENGTH:
-        raise ValueError(f"Use at least {MINIMUM_PASSWORD_LENGTH} characters.")
-    if len(password.encode()) > MAXIMUM_PASSWORD_BYTES:
+    if len(password) < MIN_PASSWORD_LENGTH:
+        raise ValueError(f"Use at least {MIN_PASSWORD_LENGTH} characters.")
+    if len(password.encode()) > MAX_PASSWORD_BYTES:
         raise ValueError(
-            f"Use at most {MAXIMUM_PASSWORD_BYTES} characters, or fewer with accents or emoji."
+            f"Use at most {MAX_PASSWORD_BYTES} characters, or fewer with accents or emoji."
         )
     return password
 

@@ -1,21 +1,18 @@
-from typing import Literal
 from uuid import UUID
 
+from app.content.schemas import Mode, PublicationStatus
 from app.documents.models import Document, TextStatus
 from app.documents.pdf.results import OutlineEntry, UnsearchablePage
 from app.schemas import ApiModel, ResponseModel, Timestamp, Title
 
-DocumentMode = Literal["medical", "operations"]
-DocumentStatus = Literal["draft", "published"]
-
 
 class ImageUpload(ApiModel):
-    mode: DocumentMode | None = None
+    mode: Mode | None = None
 
 
 class DocumentFields(ImageUpload):
     title: Title | None = None
-    status: DocumentStatus | None = None
+    status: PublicationStatus | None = None
     content_item_id: UUID | None = None
 
 
@@ -38,8 +35,8 @@ class DocumentResponse(ResponseModel):
     size_bytes: int
     sha256: str
     media_type: str
-    mode: DocumentMode
-    status: DocumentStatus
+    mode: Mode
+    status: PublicationStatus
     page_count: int
     outline: list[OutlineEntry]
     text_status: TextStatus

@@ -17,7 +17,7 @@ from app.errors import ApiError, build_not_found_error
 from app.organizations.changes import begin_change, record_deletions
 from app.organizations.models import Member
 from app.pins.service import delete_pins_of_targets
-from app.schemas import MAXIMUM_TITLE_LENGTH
+from app.schemas import MAX_TITLE_LENGTH
 from app.versioning import check_version
 
 
@@ -183,4 +183,4 @@ def derive_title(file_name: str) -> str:
     # Hyphens stand for spaces only in a name that has none, such as "als-protocols.pdf".
     separators = "_" if " " in stem else r"_|(?<=[a-z])-"
     title = " ".join(re.sub(separators, " ", stem).split()) or file_name
-    return (title[0].upper() + title[1:])[:MAXIMUM_TITLE_LENGTH]
+    return (title[0].upper() + title[1:])[:MAX_TITLE_LENGTH]

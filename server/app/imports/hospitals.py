@@ -12,6 +12,7 @@ from sqlalchemy import insert, update
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.concurrency import run_in_threadpool
 
+from app.database import release_connection
 from app.errors import describe_field_errors
 from app.hospitals.models import Hospital
 from app.hospitals.schemas import HospitalFields
@@ -49,6 +50,8 @@ async def import_hospitals(
 ) -> list[ImportRecord]:
     """Write the rows unless `is_dry_run` or any reader ends up with an error."""
     library = (await session.scalars(select_hospitals(admin))).all()
+    if is_dry_run:
+        await release_connection(session)
     plan = await run_in_threadpool(_plan_import, library, readers)
     if not is_dry_run and not any(reader.errors for reader in readers):
         await _write_hospitals(session, admin, plan)

@@ -13,6 +13,7 @@ from app.content.queries import match_visible_items
 from app.content.schemas import ContentSnapshot, Publication
 from app.content.service import begin_edit, create_drafts, save_items
 from app.content.snapshots import NewVersion, read_snapshot
+from app.database import release_connection
 from app.imports.cells import RowReader, build_match_key
 from app.imports.medication_plan import (
     MEDICATION_FIELDS,
@@ -56,7 +57,10 @@ async def import_medications(
     session: AsyncSession, admin: Member, readers: Sequence[RowReader], *, is_dry_run: bool
 ) -> list[ImportRecord]:
     """Write the rows unless `is_dry_run` or any reader ends up with an error."""
-    plan = await run_in_threadpool(_plan_import, await _load_medications(session, admin), readers)
+    library = await _load_medications(session, admin)
+    if is_dry_run:
+        await release_connection(session)
+    plan = await run_in_threadpool(_plan_import, library, readers)
     records = [entry.describe() for entry in plan]
     if is_dry_run or any(reader.errors for reader in readers):
         return records

@@ -7,7 +7,7 @@ from dataclasses import dataclass
 from sqlalchemy.ext.asyncio import AsyncSession
 from starlette.concurrency import run_in_threadpool
 
-from app.errors import MAXIMUM_FIELD_ERROR_COUNT, ApiError
+from app.errors import MAX_FIELD_ERROR_COUNT, ApiError
 from app.imports.cells import RowReader
 from app.imports.columns import Field, normalize_name, resolve_mapping
 from app.imports.limits import MAX_PREVIEW_RECORD_COUNT, MAX_REPORTED_ERROR_COUNT
@@ -59,7 +59,7 @@ async def run_import(
     if errors and not request.dry_run:
         fields = {
             f"rows.{error.row}.{error.field or 'row'}": error.message
-            for error in errors[:MAXIMUM_FIELD_ERROR_COUNT]
+            for error in errors[:MAX_FIELD_ERROR_COUNT]
         }
         raise ApiError(422, "import_invalid", f"The file has {len(errors)} errors", fields)
     return build_result(importer.fields, table, mapping, records, errors)

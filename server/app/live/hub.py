@@ -7,7 +7,7 @@ from enum import IntEnum
 from uuid import UUID
 
 # A client this far behind is disconnected, and catches up by syncing.
-MAXIMUM_QUEUED_MESSAGES = 256
+MAX_QUEUED_MESSAGES = 256
 
 READY_MESSAGE = '{"type":"ready"}'
 CHANGED_MESSAGE = '{"type":"changed"}'
@@ -31,9 +31,9 @@ class Subscriber:
     queue: asyncio.Queue[str | CloseCode] = field(default_factory=asyncio.Queue)
 
     def enqueue_message(self, message: str) -> None:
-        if self.queue.qsize() < MAXIMUM_QUEUED_MESSAGES:
+        if self.queue.qsize() < MAX_QUEUED_MESSAGES:
             self.queue.put_nowait(message)
-        elif self.queue.qsize() == MAXIMUM_QUEUED_MESSAGES:
+        elif self.queue.qsize() == MAX_QUEUED_MESSAGES:
             self.enqueue_close(CloseCode.TRY_AGAIN_LATER)
 
     def enqueue_close(self, close_code: CloseCode) -> None:

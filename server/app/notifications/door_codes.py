@@ -8,7 +8,7 @@ from sqlalchemy.ext.asyncio import AsyncSession
 from app.hospitals.models import Hospital
 
 # A shorter code is matched only with its punctuation; otherwise "1#" would forbid every "1".
-MINIMUM_BARE_CODE_LENGTH = 3
+MIN_BARE_CODE_LENGTH = 3
 SEPARATOR_PATTERN = re.compile(r"[\W_]+")
 
 
@@ -26,7 +26,7 @@ def contains_code(normalized_text: str, compact_text: str, code: str) -> bool:
     characters = SEPARATOR_PATTERN.sub("", normalized_code)
     if not normalized_code or characters not in compact_text:
         return False
-    if len(characters) < MINIMUM_BARE_CODE_LENGTH:
+    if len(characters) < MIN_BARE_CODE_LENGTH:
         pattern = rf"(?<!\w){re.escape(normalized_code)}(?!\w)"
     else:
         pattern = (

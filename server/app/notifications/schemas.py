@@ -5,7 +5,7 @@ from pydantic import Field, StringConstraints
 
 from app.schemas import ApiModel, ResponseModel, Timestamp, Title
 
-MAXIMUM_BODY_LENGTH = 2000
+MAX_BODY_LENGTH = 2000
 
 
 class NotificationRequest(ApiModel):
@@ -14,9 +14,7 @@ class NotificationRequest(ApiModel):
         description="A repeated id returns the stored notification and sends nothing.",
     )
     title: Title
-    body: Annotated[
-        str, StringConstraints(strip_whitespace=True, max_length=MAXIMUM_BODY_LENGTH)
-    ] = ""
+    body: Annotated[str, StringConstraints(strip_whitespace=True, max_length=MAX_BODY_LENGTH)] = ""
     target_item_id: UUID | None = None
 
 

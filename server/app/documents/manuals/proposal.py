@@ -8,7 +8,7 @@ from app.documents.manuals.headings import ManualPages
 from app.documents.manuals.schemas import ProposedRange, SplitProposal
 from app.documents.manuals.section_start import SectionStart
 from app.documents.pdf.results import PdfText
-from app.schemas import MAXIMUM_TITLE_LENGTH
+from app.schemas import MAX_TITLE_LENGTH
 
 FRONT_MATTER_TITLE = "Opening pages"
 MAX_FRONT_MATTER_PAGE_COUNT = 8
@@ -42,7 +42,7 @@ def propose_ranges(pdf: PdfText, document_title: str) -> SplitProposal:
         )
         ranges.append(
             ProposedRange(
-                title=_qualify_title(pages, start)[:MAXIMUM_TITLE_LENGTH],
+                title=_qualify_title(pages, start)[:MAX_TITLE_LENGTH],
                 reference_code=start.code,
                 category=start.category,
                 first_page=start.page,
