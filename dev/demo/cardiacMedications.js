@@ -16,16 +16,16 @@ const CARDIAC_MEDICATIONS = [
       'Irregular wide-complex rhythm',
     ],
     doseRows: {
-      adultFirst: buildAdultRow('First dose', 'IV', {
+      adultFirst: buildAdultRow('SVT, first dose', 'IV', {
         fixedDose: 6,
         concentrationPerMl: 3,
         note: 'Rapid push, then flush',
       }),
-      adultSecond: buildAdultRow('Second dose', 'IV', {
+      adultSecond: buildAdultRow('SVT, second dose', 'IV', {
         fixedDose: 12,
         concentrationPerMl: 3,
       }),
-      pediatricFirst: buildPediatricRow('First dose', 'IV', {
+      pediatricFirst: buildPediatricRow('SVT, first dose', 'IV', {
         dosePerKg: 0.1,
         maxDose: 6,
         concentrationPerMl: 3,

@@ -1,11 +1,11 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   addMember,
   buildChecklist,
   createOrganization,
   renderApp,
 } from '../support';
-import { pressButton, pressControl } from '../support/interactions';
+import { fillField, pressButton, pressControl } from '../support/interactions';
 
 const listCheckedLabels = () =>
   screen
@@ -58,7 +58,7 @@ test('a completed run is shared with its problem note', async () => {
   await pressControl('checkbox', 'Monitor');
   await pressControl('checkbox', 'Oxygen');
   await pressButton('Report problem: Suction');
-  fireEvent.changeText(screen.getByLabelText('What is wrong?'), 'Cracked lid');
+  await fillField('What is wrong?', 'Cracked lid');
   await pressButton('Mark as a problem');
   await pressButton('Complete');
 

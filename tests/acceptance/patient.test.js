@@ -6,8 +6,9 @@ import {
   createOrganization,
   renderApp,
 } from '../support';
+import { advanceClock } from '../support/clock';
 import { fillField, pressButton, pressControl } from '../support/interactions';
-import { getResultCard } from '../support/tools';
+import { getResultCard, setFourYearOld } from '../support/tools';
 
 const CHILD_VOLUME_TEXT = '0.64 mL of 5 mg/mL';
 
@@ -40,11 +41,6 @@ async function openSeizureProtocol(rowFields) {
   return { device, showProtocol, changeMedication, changeDose };
 }
 
-async function setFourYearOld() {
-  await pressButton('Set patient');
-  await pressButton('4 years, 16 kg');
-}
-
 async function enterWeight(
   weightText,
   { ageText = '', ageUnit = 'yr', buttonLabel = 'Set patient' } = {},
@@ -58,16 +54,6 @@ async function enterWeight(
 }
 
 const openCalculator = () => pressButton(/^Calculate Midazolam IM/);
-
-function advanceClock(minuteCount) {
-  const readClock = Date.now;
-  Date.now = () => readClock() + minuteCount * 60_000;
-}
-
-const readRealClock = Date.now;
-afterEach(() => {
-  Date.now = readRealClock;
-});
 
 describe('setting the patient', () => {
   test('two taps and no keyboard give a 4-year-old’s midazolam in mL', async () => {
@@ -147,10 +133,10 @@ describe('after 30 minutes', () => {
   test('doses hide although the patient was viewed in between', async () => {
     await openSeizureProtocol();
     await setFourYearOld();
-    advanceClock(20);
+    advanceClock(20 * 60);
     await openCalculator();
 
-    advanceClock(10);
+    advanceClock(10 * 60);
 
     expect(await screen.findByText('Same patient?')).toBeOnTheScreen();
     expect(screen.queryByText('3.2 mg')).toBeNull();
@@ -159,7 +145,7 @@ describe('after 30 minutes', () => {
   test('one tap on "Same patient?" shows the doses again', async () => {
     await openSeizureProtocol();
     await setFourYearOld();
-    advanceClock(30);
+    advanceClock(30 * 60);
 
     await pressButton(/^Same patient\?/);
 

@@ -8,21 +8,12 @@ import {
   createOrganization,
   renderApp,
 } from '../support';
+import { advanceClock } from '../support/clock';
 import { fillField, pressButton, pressControl } from '../support/interactions';
+import { setFourYearOld } from '../support/tools';
 
 const CHILD_VOLUME_TEXT = '1.6 mL of 0.1 mg/mL';
 const LOGGED_DOSE_TEXT = `0.16 mg (${CHILD_VOLUME_TEXT})`;
-
-const readRealClock = Date.now;
-afterEach(() => {
-  Date.now = readRealClock;
-});
-
-/** Stops the clock at `seconds` after its present time. */
-function advanceClock(seconds) {
-  const time = Date.now() + seconds * 1000;
-  Date.now = () => time;
-}
 
 /** An admin's phone, with a protocol that links 0.01 mg/kg of epinephrine. */
 async function launchAgency({ isConfigured = true } = {}) {
@@ -57,11 +48,6 @@ async function launchAgency({ isConfigured = true } = {}) {
   const device = await renderApp({ account: admin, usesSocket: false });
   advanceClock(0);
   return { admin, device, medication };
-}
-
-async function setFourYearOld() {
-  await pressButton('Set patient');
-  await pressButton('4 years, 16 kg');
 }
 
 const startArrest = () => pressButton('Start arrest timer');

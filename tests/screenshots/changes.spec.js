@@ -8,7 +8,7 @@ const {
   buildSection,
 } = require('../support/builders');
 const { uploadPdf } = require('../support/pdfs');
-const { expect, test } = require('../support/playwright');
+const { expect, pressButton, test } = require('../support/playwright');
 
 const requireReading = changeNote => ({
   changeNote,
@@ -110,9 +110,6 @@ const createCapture = (page, app) => async (name, text) => {
   ).toBeVisible();
   await app.capture(`changes-${name}`);
 };
-
-const pressButton = (page, name) =>
-  page.getByRole('button', { name }).last().click();
 
 test('a member reviews changes', async ({ page, app, context }) => {
   const { member, medication, protocol, checklist } =

@@ -1,9 +1,6 @@
 const { DEMO_LOGINS } = require('../../dev/demo/logins');
 const { addMember, createOrganization } = require('../support/accounts');
-const { expect, test } = require('../support/playwright');
-
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' });
+const { expect, getButton, test } = require('../support/playwright');
 
 async function openItem({ page, app }, title) {
   const { id } = await app.findRecord(title);

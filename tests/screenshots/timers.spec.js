@@ -1,7 +1,4 @@
-const { test, expect } = require('../support/playwright');
-
-const pressButton = (page, name) =>
-  page.getByRole('button', { name, exact: true }).last().click();
+const { expect, pressButton, test } = require('../support/playwright');
 
 const advanceClock = (page, seconds) =>
   page.evaluate(offsetMs => {

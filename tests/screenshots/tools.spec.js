@@ -1,9 +1,11 @@
 const { createOrganization } = require('../support/accounts');
 const { buildDoseRow, buildMedication } = require('../support/builders');
-const { test, expect } = require('../support/playwright');
-
-const press = (page, role, name) =>
-  page.getByRole(role, { name, exact: true }).last().click();
+const {
+  expect,
+  pressButton,
+  pressControl,
+  test,
+} = require('../support/playwright');
 
 async function fillFields(page, textByLabel) {
   for (const [name, text] of Object.entries(textByLabel)) {
@@ -108,7 +110,7 @@ test('calculators', async ({ page, app }) => {
     await app.navigate('Tool', { toolId });
     await app.capture(`tools-${toolId}-empty`);
     for (const choice of choices) {
-      await press(page, 'radio', choice);
+      await pressControl(page, 'radio', choice);
     }
     await fillFields(page, texts);
     await captureResult(page, app, `tools-${toolId}`);
@@ -121,25 +123,25 @@ test('scores and burns', async ({ page, app }) => {
     await app.navigate('Tool', { toolId });
     await app.capture(`tools-${toolId}-empty`);
     for (const answer of answers) {
-      await press(page, 'radio', answer);
+      await pressControl(page, 'radio', answer);
     }
     await app.capture(`tools-${toolId}`);
   }
 
   await app.navigate('Tool', { toolId: 'burn' });
   for (const surface of ['Trunk, front', 'Left arm, front', 'Left arm, back']) {
-    await press(page, 'checkbox', surface);
+    await pressControl(page, 'checkbox', surface);
   }
   await app.capture('tools-burn');
   await fillFields(page, { Weight: '80' });
   await captureResult(page, app, 'tools-burn-result');
-  await press(page, 'radio', 'Child, under 16');
-  await press(page, 'radio', '1–4');
-  await press(page, 'checkbox', 'Right hand, front');
-  await press(page, 'radio', '½');
-  await press(page, 'checkbox', 'Left thigh, back');
+  await pressControl(page, 'radio', 'Child, under 16');
+  await pressControl(page, 'radio', '1–4');
+  await pressControl(page, 'checkbox', 'Right hand, front');
+  await pressControl(page, 'radio', '½');
+  await pressControl(page, 'checkbox', 'Left thigh, back');
   await app.capture('tools-burn-child');
-  await press(page, 'button', 'List');
+  await pressButton(page, 'List');
   await app.capture('tools-burn-list');
 });
 
@@ -153,18 +155,18 @@ test('patient', async ({ page, app }) => {
   await chip.scrollIntoViewIfNeeded();
   await app.capture('patient-none');
 
-  await press(page, 'button', 'Set patient');
+  await pressButton(page, 'Set patient');
   await app.capture('patient-sheet-age');
-  await press(page, 'radio', 'Tape color');
+  await pressControl(page, 'radio', 'Tape color');
   await app.capture('patient-sheet-tape');
-  await press(page, 'radio', 'Weight');
+  await pressControl(page, 'radio', 'Weight');
   await fillFields(page, { Weight: '40', 'Age (optional)': '4' });
   await app.capture('patient-sheet-weight');
-  await press(page, 'button', 'Use this patient');
+  await pressButton(page, 'Use this patient');
   await app.capture('patient-implausible-weight');
-  await press(page, 'button', 'Go back');
-  await press(page, 'radio', 'Age');
-  await press(page, 'button', '5 years, 18 kg');
+  await pressButton(page, 'Go back');
+  await pressControl(page, 'radio', 'Age');
+  await pressButton(page, '5 years, 18 kg');
   await chip.scrollIntoViewIfNeeded();
   await app.capture('patient-chips');
 
@@ -212,9 +214,9 @@ test('unusual dose rows', async ({ page, app }) => {
   );
   await app.open(admin);
   await showTab(app);
-  await press(page, 'button', 'Set patient');
-  await press(page, 'radio', 'Tape color');
-  await press(page, 'button', 'White, 15–18 kg');
+  await pressButton(page, 'Set patient');
+  await pressControl(page, 'radio', 'Tape color');
+  await pressButton(page, 'White, 15–18 kg');
   await app.navigate('PatientCard');
   await app.capture('patient-unusual-rows');
 
@@ -226,7 +228,7 @@ test('unusual dose rows', async ({ page, app }) => {
       doseRowId: id,
     });
   await openRow(infusionRow);
-  await press(page, 'radio', '60');
+  await pressControl(page, 'radio', '60');
   await captureResult(page, app, 'tools-dose-infusion');
   await openRow(rangeRow);
   await captureResult(page, app, 'tools-dose-range');

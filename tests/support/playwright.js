@@ -27,4 +27,14 @@ const test = baseTest.extend({
   },
 });
 
-module.exports = { expect, test };
+/** A string `name` must match the whole accessible name. */
+const getButton = (page, name) =>
+  page.getByRole('button', { name, exact: true });
+
+/** Presses the last match, which is on the topmost screen or sheet. */
+const pressControl = (page, role, name) =>
+  page.getByRole(role, { name, exact: true }).last().click();
+
+const pressButton = (page, name) => pressControl(page, 'button', name);
+
+module.exports = { expect, getButton, pressButton, pressControl, test };

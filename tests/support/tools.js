@@ -14,3 +14,8 @@ export async function openToolFromTab(title) {
 
 /** Queries within the result card, which is there only for valid input. */
 export const getResultCard = () => within(screen.getByLabelText('Result'));
+
+export async function setFourYearOld() {
+  await pressButton('Set patient');
+  await pressButton('4 years, 16 kg');
+}

@@ -13,23 +13,25 @@ export function ToReviewScreen({ navigation }) {
     <Screen
       title="To review"
       subtitle={items.length > 0 ? formatCount(items.length, 'item') : null}
-      isScrollable={false}
+      isScrollable={items.length === 0}
+      refresh={refresh}
     >
-      <RowList
-        items={items}
-        renderRow={item => <ReviewRow item={item} />}
-        empty={
-          <EmptyState
-            icon={BookOpenCheck}
-            tone="success"
-            title="You’re up to date"
-            message="You have read every change that your admins asked you to."
-            actionLabel="Go back"
-            onAction={navigation.goBack}
-          />
-        }
-        {...refresh}
-      />
+      {items.length > 0 ? (
+        <RowList
+          items={items}
+          renderRow={item => <ReviewRow item={item} />}
+          {...refresh}
+        />
+      ) : (
+        <EmptyState
+          icon={BookOpenCheck}
+          tone="success"
+          title="You’re up to date"
+          message="You have read every change that your admins asked you to."
+          actionLabel="Go back"
+          onAction={navigation.goBack}
+        />
+      )}
     </Screen>
   );
 }

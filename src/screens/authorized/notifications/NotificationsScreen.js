@@ -21,6 +21,10 @@ export function NotificationsScreen({ navigation }) {
   const unreadNotifications = useSelector(selectUnreadNotifications);
   const permission = useAlertPermission();
   const refresh = useSyncRefresh();
+  const isEmpty = notifications.length === 0;
+  const prompt = !permission.isGranted && (
+    <AlertPermissionPrompt permission={permission} />
+  );
 
   // Marked on leaving, so that the new ones stand out while the list is read.
   useFocusEffect(
@@ -35,7 +39,8 @@ export function NotificationsScreen({ navigation }) {
           ? `${unreadNotifications.length} new`
           : undefined
       }
-      isScrollable={false}
+      isScrollable={isEmpty}
+      refresh={refresh}
       footer={
         isAdmin && (
           <Button
@@ -46,29 +51,29 @@ export function NotificationsScreen({ navigation }) {
         )
       }
     >
-      <RowList
-        hasSeparateCards
-        items={notifications}
-        renderRow={notification => (
-          <NotificationCard
-            notification={notification}
-            isUnread={unreadNotifications.includes(notification)}
-          />
-        )}
-        header={
-          !permission.isGranted && (
-            <AlertPermissionPrompt permission={permission} />
-          )
-        }
-        empty={
+      {isEmpty ? (
+        <>
+          {prompt}{' '}
           <SyncedEmptyState
             icon={Bell}
             title="No notifications"
             message="Messages from your admins appear here, and stay readable offline."
           />
-        }
-        {...refresh}
-      />
+        </>
+      ) : (
+        <RowList
+          hasSeparateCards
+          items={notifications}
+          renderRow={notification => (
+            <NotificationCard
+              notification={notification}
+              isUnread={unreadNotifications.includes(notification)}
+            />
+          )}
+          header={prompt}
+          {...refresh}
+        />
+      )}
     </Screen>
   );
 }

@@ -9,6 +9,7 @@ import { useClockValue } from '../../../../hooks/useClockValue';
 import { usePreviousDoseRow } from '../../../../hooks/usePreviousDoseRow';
 import { useTheme } from '../../../../hooks/useTheme';
 import { radius, spacing } from '../../../../styles';
+import { bindUnits } from '../../../../utils/quantityText';
 import {
   findLastEvent,
   getElapsedSeconds,
@@ -72,7 +73,7 @@ export function NextDoseCard({ timer, action, title, dose, patient }) {
       </View>
       {detailTexts.map(text => (
         <ThemedText key={text} variant="secondary" color="textMuted">
-          {text}
+          {bindUnits(text)}
         </ThemedText>
       ))}
       {warnings.map(text => (

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { RowGroup, ThemedText } from '../../../../components';
 import { spacing } from '../../../../styles';
+import { bindUnits } from '../../../../utils/quantityText';
 import { formatDuration, formatEventTime } from '../../../../utils/timerText';
 
 /** `events` of `timer` in the order given, each with its elapsed time and time of day. */
@@ -15,7 +16,7 @@ export function EventLog({ timer, events }) {
           <View style={styles.texts}>
             <ThemedText variant="bodyBold">{label}</ThemedText>
             {detail ? (
-              <ThemedText variant="secondary">{detail}</ThemedText>
+              <ThemedText variant="secondary">{bindUnits(detail)}</ThemedText>
             ) : null}
           </View>
           <ThemedText variant="caption" color="textMuted">
