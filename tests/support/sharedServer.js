@@ -20,7 +20,15 @@ async function startSharedServer(environment) {
   process.env.TEST_MAIL_FILE = mailFile;
   process.env.TEST_SMTP_URL = `smtp://127.0.0.1:${mailSink.port}`;
 
-  const server = await startTestServer({ environment });
+  async function stopMailSink() {
+    await mailSink.stop();
+    fs.rmSync(mailDirectory, { recursive: true });
+  }
+
+  const server = await startTestServer({ environment }).catch(async error => {
+    await stopMailSink();
+    throw error;
+  });
   process.env.TEST_API_URL = server.url;
   process.env.TEST_DATABASE_URL = server.databaseUrl;
 
@@ -28,8 +36,7 @@ async function startSharedServer(environment) {
     url: server.url,
     async stop() {
       await server.stop();
-      await mailSink.stop();
-      fs.rmSync(mailDirectory, { recursive: true });
+      await stopMailSink();
     },
   };
 }
