@@ -4,6 +4,8 @@ const { DEMO_LOGINS } = require('../../dev/demo/logins');
 const { signIn } = require('./accounts');
 
 const SCREENSHOT_DIRECTORY = path.join(__dirname, '../../screenshots');
+// Includes the first sync, of 3,000 items in the benchmarks.
+const LAUNCH_TIMEOUT_MS = 300_000;
 const MAX_CAPTURE_ATTEMPTS = 10;
 
 /** Runs in the page. Only the first load signs in, so a reload is a relaunch. */
@@ -20,7 +22,7 @@ function createAppDriver(page, projectName) {
 
   const waitForLaunch = () =>
     page.waitForFunction(() => window.preview?.navigationRef?.isReady(), null, {
-      timeout: 90_000,
+      timeout: LAUNCH_TIMEOUT_MS,
     });
 
   return {

@@ -1,4 +1,7 @@
 const SNAPSHOT_KEY = 'database';
+// A first sync writes hundreds of batches, and each copy is of the whole database.
+const MAX_IMMEDIATE_SAVE_PAGE_COUNT = 500;
+const DEFERRED_SAVE_DELAY_MS = 5000;
 const READ_STATEMENT = /^\s*(SELECT|WITH)\b/i;
 
 function deserializeDatabase({ capi, wasm }, database, bytes) {
@@ -24,11 +27,13 @@ function executeStatement(database, sql, parameters = []) {
 }
 
 /**
- * SQLite in memory, copied to `storage` after each write. SQLite's own browser
- * persistence needs response headers that Metro does not send.
+ * SQLite in memory, copied to `storage` after each write or, when it is large,
+ * once writes pause. SQLite's own browser persistence needs response headers
+ * that Metro does not send.
  */
 export function createBrowserSearchDatabase(sqlite, storage) {
   let pendingDatabase = null;
+  let saveTimeout;
 
   async function loadDatabase() {
     const [bytes] = await storage.getMany([SNAPSHOT_KEY]);
@@ -44,13 +49,22 @@ export function createBrowserSearchDatabase(sqlite, storage) {
     return pendingDatabase;
   }
 
-  function saveDatabase(database) {
-    // The export throws for a database that has no page yet.
-    if (database.selectValue('PRAGMA page_count') === 0) {
-      return storage.clear();
-    }
+  function writeSnapshot(database) {
     const bytes = sqlite.capi.sqlite3_js_db_export(database.pointer);
     return storage.setMany([[SNAPSHOT_KEY, bytes]]);
+  }
+
+  async function saveDatabase(database) {
+    clearTimeout(saveTimeout);
+    const pageCount = database.selectValue('PRAGMA page_count');
+    if (pageCount === 0) {
+      // The export throws for a database that has no page yet.
+      await storage.clear();
+    } else if (pageCount <= MAX_IMMEDIATE_SAVE_PAGE_COUNT) {
+      await writeSnapshot(database);
+    } else {
+      saveTimeout = setTimeout(writeSnapshot, DEFERRED_SAVE_DELAY_MS, database);
+    }
   }
 
   return {
@@ -74,6 +88,7 @@ export function createBrowserSearchDatabase(sqlite, storage) {
     async reset() {
       const previousDatabase = openDatabase();
       pendingDatabase = previousDatabase.then(async database => {
+        clearTimeout(saveTimeout);
         database.close();
         await storage.clear();
         return loadDatabase();
