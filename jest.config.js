@@ -25,9 +25,16 @@ module.exports = {
     'react-native-gesture-handler/jestSetup.js',
     '<rootDir>/tests/support/setupJest.js',
   ],
+  // The default leaves a core free, which on two cores is a single process.
+  maxWorkers: '100%',
+  // A worker retains the modules of every test file that it has run.
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 60_000,
   transform: { '\\.m?js$': 'babel-jest' },
   transformIgnorePatterns: [
     `node_modules/(?!(${ES_MODULE_PACKAGES.join('|')})/)`,
+    // These parts of those packages are CommonJS already, and slow to transform.
+    'node_modules/.+/lib/commonjs/',
+    'node_modules/react-native/Libraries/Renderer/implementations/',
   ],
 };

@@ -5,6 +5,5 @@ module.exports = {
   roots: ['<rootDir>/tests/acceptance'],
   globalSetup: '<rootDir>/tests/support/acceptanceGlobalSetup.js',
   globalTeardown: '<rootDir>/tests/support/acceptanceGlobalTeardown.js',
-  setupFilesAfterEnv: ['<rootDir>/tests/support/setupAcceptance.js'],
   testTimeout: 120_000,
 };

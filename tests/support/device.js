@@ -5,6 +5,7 @@ import { navigationRef } from '../../src/navigation/navigationRef';
 import { createAppStore } from '../../src/redux/store';
 import { syncNow } from '../../src/redux/syncThunks';
 import { startNetworkProxy } from './networkProxy';
+import './setupAcceptance';
 import { createTestServices } from './testServices';
 
 const proxies = [];
