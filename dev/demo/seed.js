@@ -1,4 +1,5 @@
 const { randomUUID } = require('node:crypto');
+const { addCrew, beginSeed, finishSeed } = require('./accounts');
 const { DEMO_NOTICE, getDemoId } = require('./builders');
 const { CARDIAC_MEDICATIONS } = require('./cardiacMedications');
 const { CARDIAC_TRAUMA_PROTOCOLS } = require('./cardiacTraumaProtocols');
@@ -6,12 +7,11 @@ const { CHECKLISTS } = require('./checklists');
 const { EQUIPMENT_GUIDES } = require('./equipment');
 const { GENERAL_MEDICATIONS } = require('./generalMedications');
 const { HOSPITALS } = require('./hospitals');
-const { buildUpload, createHttpClient } = require('./httpClient');
+const { buildUpload } = require('./httpClient');
 const {
   ILLUSTRATION_NAMES,
   createIllustrationPng,
 } = require('./illustrations');
-const { DEMO_LOGINS } = require('./logins');
 const {
   MUTUAL_AID_PLAN,
   PROTOCOL_MANUAL,
@@ -22,7 +22,6 @@ const { PROCEDURES } = require('./procedures');
 const { SOPS } = require('./sops');
 
 const ORGANIZATION_NAME = 'Cedar County Fire Rescue';
-const HTTP_CONFLICT = 409;
 
 // Medications precede the protocols that link to them.
 const CONTENT_ITEMS = [
@@ -35,8 +34,6 @@ const CONTENT_ITEMS = [
   ...CARDIAC_TRAUMA_PROTOCOLS,
   ...MEDICAL_PROTOCOLS,
 ];
-
-const OTHER_CREW_NAMES = ['Priya Raman', 'Marcus Bell', 'Elena Sokolov'];
 
 const NOTIFICATIONS = [
   {
@@ -54,15 +51,6 @@ const NOTIFICATIONS = [
     targetItemId: getDemoId('Stroke'),
   },
 ];
-
-async function registerAccount(apiUrl, login, displayName) {
-  const { sessionToken } = await createHttpClient(apiUrl)(
-    'POST',
-    '/auth/register',
-    { ...login, displayName },
-  );
-  return createHttpClient(apiUrl, sessionToken);
-}
 
 async function uploadManual(sendRequest, manual) {
   const { title, fileName, mode } = manual;
@@ -187,49 +175,25 @@ async function createPins(sendRequest, hospitalId) {
 
 /**
  * Creates the fictional Cedar County Fire Rescue through the HTTP API.
- *
- * @returns {Promise<boolean>} false when the demo admin already exists, in which case nothing changes.
+ * Changes nothing when an earlier seed finished.
  */
 async function seedDemoOrganization(apiUrl) {
-  let sendAdminRequest;
-  try {
-    sendAdminRequest = await registerAccount(
-      apiUrl,
-      DEMO_LOGINS.admin,
-      'Dana Whitfield',
-    );
-  } catch (error) {
-    if (error.status === HTTP_CONFLICT) {
-      return false;
-    }
-    throw error;
+  const sendAdminRequest = await beginSeed(apiUrl);
+  if (!sendAdminRequest) {
+    return;
   }
   const { organization } = await sendAdminRequest('POST', '/organizations', {
     name: ORGANIZATION_NAME,
   });
 
-  const addMember = async (login, displayName) => {
-    const sendRequest = await registerAccount(apiUrl, login, displayName);
-    await sendRequest('POST', '/join', { inviteCode: organization.inviteCode });
-    return sendRequest;
-  };
-
   await createContent(sendAdminRequest);
   const hospitals = await Promise.all(
     HOSPITALS.map(hospital => sendAdminRequest('POST', '/hospitals', hospital)),
   );
-  const [sendMemberRequest, sendCrewRequest] = await Promise.all([
-    addMember(DEMO_LOGINS.member, 'Sam Ortega'),
-    ...OTHER_CREW_NAMES.map(name =>
-      addMember(
-        {
-          email: `${name.toLowerCase().replace(' ', '.')}@example.com`,
-          password: DEMO_LOGINS.member.password,
-        },
-        name,
-      ),
-    ),
-  ]);
+  const [sendMemberRequest, sendCrewRequest] = await addCrew(
+    apiUrl,
+    organization.inviteCode,
+  );
   await configureArrestTimer(sendAdminRequest, organization.id);
   const ketamine = await lowerKetamineMaximum(sendAdminRequest);
   await sendCrewRequest(
@@ -241,7 +205,7 @@ async function seedDemoOrganization(apiUrl) {
   for (const notification of NOTIFICATIONS) {
     await sendAdminRequest('POST', '/notifications', notification);
   }
-  return true;
+  await finishSeed(sendAdminRequest);
 }
 
 module.exports = { seedDemoOrganization };
