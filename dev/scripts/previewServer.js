@@ -35,7 +35,12 @@ function buildPublicDirectory(outputDirectory, settings) {
  * `isForTests` it listens on localhost only, watches no files and logs only errors.
  * With `isProduction` the preview uses the production builds of its libraries.
  */
-async function startPreviewServer({ port, apiUrl, isForTests = false, isProduction = false }) {
+async function startPreviewServer({
+  port,
+  apiUrl,
+  isForTests = false,
+  isProduction = false,
+}) {
   const bundlePath = `/dev/index.bundle?platform=web&dev=${!isProduction}`;
   const url = `http://localhost:${port}`;
   const publicPath = `.expo/preview-${port}`;

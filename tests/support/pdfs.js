@@ -12,13 +12,13 @@ async function generatePdf(pageTexts) {
   return pdf.save();
 }
 
-/** Uploads a generated, published PDF. */
-async function postPdf(admin, { pageTexts, ...fields }) {
+/** Uploads a published PDF: `bytes`, or one generated from `pageTexts`. */
+async function postPdf(admin, { pageTexts, bytes, ...fields }) {
   return admin.sendRequest(
     'POST',
     '/documents',
     buildUpload({
-      bytes: await generatePdf(pageTexts),
+      bytes: bytes ?? (await generatePdf(pageTexts)),
       fileName: 'manual.pdf',
       mediaType: 'application/pdf',
       mode: 'medical',
@@ -35,7 +35,7 @@ function waitForExtraction(admin, { id }, timeoutMs) {
   }, timeoutMs);
 }
 
-/** Uploads a generated, published PDF, and waits for its text extraction. */
+/** Like postPdf, and waits for the text extraction. */
 async function uploadPdf(admin, fields) {
   return waitForExtraction(admin, await postPdf(admin, fields));
 }

@@ -1,14 +1,14 @@
 import { showSystemNotice } from './systemNotice';
 
 /** The preview takes an app link as a parameter: `/?link=<encoded URL>`. */
-function takeInitialUrl() {
+function consumeInitialUrl() {
   const url = new URLSearchParams(window.location.search).get('link');
   window.history.replaceState(null, '', window.location.pathname);
   return url;
 }
 
 export function createLinking() {
-  const initialUrl = takeInitialUrl();
+  const initialUrl = consumeInitialUrl();
   return {
     getInitialUrl: async () => initialUrl,
     subscribe: () => () => {},

@@ -53,7 +53,7 @@ function createReminders(state) {
 
 /**
  * One simulated phone for Jest and benchmarks, without the components and the
- * push service (tests/support/device.js adds them). The stores outlive any
+ * push service (tests/support/testServices.js adds them). The stores outlive any
  * Redux store, so passing the same `services` again simulates a relaunch.
  *
  * `controls` scripts the phone:
