@@ -94,11 +94,13 @@ const getRanges = (item, document) =>
 
 /** Returns `{item, firstPage, lastPage}` for each page range that names this exact file. */
 export function listCoveredRanges(content, document) {
-  return content.flatMap(item =>
-    getRanges(item, document)
-      .filter(range => range.sha256 === document.sha256)
-      .map(({ firstPage, lastPage }) => ({ item, firstPage, lastPage })),
-  );
+  return content
+    .filter(item => item.body?.documentRanges?.length > 0)
+    .flatMap(item =>
+      getRanges(item, document)
+        .filter(range => range.sha256 === document.sha256)
+        .map(({ firstPage, lastPage }) => ({ item, firstPage, lastPage })),
+    );
 }
 
 /** Returns the items whose ranges hold `page`, the narrowest range first. */

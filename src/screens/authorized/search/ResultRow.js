@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { Keyboard } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import { Badge, ListRow, ThemedText } from '../../../components';
@@ -22,10 +23,10 @@ export function ResultRow({ type, result, query }) {
   const dispatch = useDispatch();
   const navigation = useNavigation();
   const { record, page, title, snippet } = result;
-  const coveringItem = useSelector(state =>
-    page
-      ? findCoveringItems(selectContentItems(state), record, page)[0]
-      : undefined,
+  const content = useSelector(selectContentItems);
+  const coveringItem = useMemo(
+    () => page && findCoveringItems(content, record, page)[0],
+    [content, record, page],
   );
   const { getIcon, open } = getResultType(type);
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import { memo } from 'react';
 import { Button, ListRow, RowGroup, ThemedText } from '../../../components';
 import { SuggestionChips } from '../../../components/search/SuggestionChips';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
@@ -52,12 +53,7 @@ function ResultGroup({ group: { type, count, results }, query, mode }) {
 }
 
 /** @param {{response: import('../../../search/searchLibrary').SearchResponse}} props */
-export function SearchResults({
-  response,
-  mode,
-  onChangeQuery,
-  onShowBothModes,
-}) {
+function ResponseView({ response, mode, onChangeQuery, onShowBothModes }) {
   const { correctedQuery, suggestions, groups, otherModeCount } = response;
   const query = response.query.trim();
   useAnnouncement(describeResponse(response));
@@ -106,3 +102,6 @@ export function SearchResults({
     </>
   );
 }
+
+// A keystroke must not render the previous response again before the next arrives.
+export const SearchResults = memo(ResponseView);

@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Chip, ChipRow, Screen, SearchField } from '../../../components';
@@ -20,6 +20,7 @@ function SearchView({ initialQuery }) {
   const [query, setQuery] = useState(initialQuery);
   const [isBothModes, setIsBothModes] = useState(false);
   const scrollViewRef = useRef(null);
+  const showBothModes = useCallback(() => setIsBothModes(true), []);
   const mode = isBothModes ? null : currentMode;
   const { response, hasFailed, isIndexComplete, retry } = useLibrarySearch(
     query,
@@ -42,7 +43,7 @@ function SearchView({ initialQuery }) {
         response={response}
         mode={mode}
         onChangeQuery={setQuery}
-        onShowBothModes={() => setIsBothModes(true)}
+        onShowBothModes={showBothModes}
       />
     ) : null;
   }
@@ -71,7 +72,7 @@ function SearchView({ initialQuery }) {
             role="radio"
             label="Both modes"
             isSelected={isBothModes}
-            onPress={() => setIsBothModes(true)}
+            onPress={showBothModes}
           />
         </ChipRow>
       }
