@@ -5,9 +5,6 @@ import { sendMultipart } from './transfer';
 
 const MAX_SPREADSHEET_BYTES = 5 * 1024 * 1024;
 
-/** For a request that saves hundreds of items in one transaction. */
-export const BATCH_REQUEST_OPTIONS = { timeout: 120_000 };
-
 /**
  * @param {ImportKind} kind
  * @param {object} upload `file` and `onProgress` as in `sendMultipart`, `dryRun`,
@@ -41,10 +38,6 @@ export async function fetchExport(api, kind, { template }) {
  * @returns {Promise<Schemas['BulkResult']>}
  */
 export async function applyBulkAction(api, request) {
-  const { data } = await api.post(
-    '/content/bulk',
-    request,
-    BATCH_REQUEST_OPTIONS,
-  );
+  const { data } = await api.post('/content/bulk', request);
   return data;
 }

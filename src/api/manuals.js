@@ -1,5 +1,3 @@
-import { BATCH_REQUEST_OPTIONS } from './imports';
-
 /** @typedef {import('./schema').components['schemas']} Schemas */
 
 const getReplacementPath = (documentId, replacementId) =>
@@ -37,6 +35,6 @@ export async function applyReplacement(
   request,
 ) {
   const path = getReplacementPath(documentId, replacementId);
-  const { data } = await api.post(path, request, BATCH_REQUEST_OPTIONS);
+  const { data } = await api.post(path, request);
   return data;
 }
