@@ -86,20 +86,24 @@ const CARDIAC_MEDICATIONS = [
     drugClass: 'Electrical therapy',
     indications: ['VF', 'Pulseless VT'],
     doseRows: {
-      adult: buildAdultRow('Every shock', 'Pads', {
+      adult: buildAdultRow('Cardiac arrest', 'Pads', {
         unit: 'J',
         fixedDose: 200,
       }),
-      pediatricFirst: buildPediatricRow('First shock', 'Pads', {
+      pediatricFirst: buildPediatricRow('Cardiac arrest, first shock', 'Pads', {
         unit: 'J',
         dosePerKg: 2,
         maxDose: 200,
       }),
-      pediatricLater: buildPediatricRow('Later shocks', 'Pads', {
-        unit: 'J',
-        dosePerKg: 4,
-        maxDose: 200,
-      }),
+      pediatricLater: buildPediatricRow(
+        'Cardiac arrest, later shocks',
+        'Pads',
+        {
+          unit: 'J',
+          dosePerKg: 4,
+          maxDose: 200,
+        },
+      ),
     },
   }),
   buildMedication('Epinephrine', {

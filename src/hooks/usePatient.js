@@ -1,21 +1,10 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { AppState } from 'react-native';
 import { useSelector } from 'react-redux';
 import {
   isPatientExpired,
   selectStoredPatient,
 } from '../redux/slices/patientSlice';
-
-const EXPIRY_CHECK_INTERVAL_MS = 1000;
-
-function subscribeToClock(listener) {
-  const intervalId = setInterval(listener, EXPIRY_CHECK_INTERVAL_MS);
-  const subscription = AppState.addEventListener('change', listener);
-  return () => {
-    clearInterval(intervalId);
-    subscription.remove();
-  };
-}
+import { subscribeToClock } from './useClockValue';
 
 /**
  * Returns the `patient` to calculate for, which is null when there is none or

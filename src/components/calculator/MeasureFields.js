@@ -5,8 +5,6 @@ import { sizes, spacing } from '../../styles';
 import { NumberField } from './NumberField';
 
 const MIN_INPUT_WIDTH = 96;
-// Three touch targets and the control's padding.
-const MIN_UNIT_CONTROL_WIDTH = 3 * sizes.touchTarget + spacing.xs;
 // At this scale the two already stack on a phone, and each still fits its width.
 const MAX_WIDTH_SCALE = 1.7;
 
@@ -50,7 +48,7 @@ function MeasureField({ input, unitLabel, units, isOptional, ...fieldProps }) {
         options={units}
         value={input.unit}
         onChange={input.setUnit}
-        style={getCellStyle(MIN_UNIT_CONTROL_WIDTH)}
+        style={getCellStyle(units.length * sizes.touchTarget + spacing.xs)}
       />
     </View>
   );
