@@ -113,3 +113,12 @@ textarea:focus {
 textarea {
   field-sizing: content;
 }
+
+/*
+ * A covered screen keeps its layout, as on a phone. Under `display: none`
+ * FlashList measures every row as 0 high, and so renders all of them.
+ */
+[style*='display: none']:has(> [aria-hidden='true']) {
+  display: flex !important;
+  visibility: hidden;
+}
