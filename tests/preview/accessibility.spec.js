@@ -1,5 +1,5 @@
 const { AxeBuilder } = require('@axe-core/playwright');
-const { expect, test } = require('../support/playwright');
+const { expect, pressButton, test } = require('../support/playwright');
 
 const MIN_TARGET_SIZE = 48;
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa'];
@@ -89,9 +89,9 @@ for (const colorScheme of ['light', 'dark']) {
       });
       await app.open('admin');
       await expectAccessibleScreen(page, /^Ready offline/);
-      await page.getByRole('button', { name: 'Set patient' }).click();
+      await pressButton(page, 'Set patient');
       await expectAccessibleScreen(page, 'Adult or known weight');
-      await page.getByRole('button', { name: '4 years, 16 kg' }).click();
+      await pressButton(page, '4 years, 16 kg');
 
       await checkTab('Library', 'Recently updated');
       await checkTab('Tools', 'Drip rate');
@@ -100,9 +100,7 @@ for (const colorScheme of ['light', 'dark']) {
       await checkRecord('HospitalDetail', 'Cedar Regional', 'Door codes');
       await checkRoute('Search', { query: 'seizure' }, 'Midazolam');
       await checkRecord('ContentDetail', 'Seizure', '3.2 mg');
-      await page
-        .getByRole('button', { name: /^Calculate Midazolam IM, Pediatric/ })
-        .click();
+      await pressButton(page, /^Calculate Midazolam IM, Pediatric/);
       await expectAccessibleScreen(page, 'Draw up');
       await checkRoute('Tool', { toolId: 'gcs' }, 'Glasgow Coma Scale');
       await checkRecord('ContentDetail', 'Midazolam', 'Contraindications');
@@ -110,7 +108,17 @@ for (const colorScheme of ['light', 'dark']) {
       await checkRecord('ContentEditor', 'Seizure', 'Link a dose');
       await checkRecord('HospitalEditor', 'Cedar Regional', 'Capabilities');
 
+      const { id: documentId } = await app.findRecord('Protocol manual');
+      await checkRoute(
+        'DocumentViewer',
+        { documentId, query: 'decompression' },
+        /^1 of \d+$/,
+      );
+
       await app.navigate('Tabs', { screen: 'Home' });
+      await pressButton(page, 'Start arrest timer');
+      await expectAccessibleScreen(page, 'Epi given');
+      await pressButton(page, 'Back');
       await page.getByRole('radio', { name: 'Operations' }).click();
       await expectAccessibleScreen(page, 'Search SOPs');
       await checkRecord('ContentDetail', 'SCBA daily check', 'In order');
