@@ -124,6 +124,49 @@ test('opens a superseded file without the page number or the text of its replace
   expect(screen.queryByLabelText('Find in this PDF')).toBeNull();
 });
 
+test('returns to the same page after a PDF fails to open and is tried again', async () => {
+  const organization = await publishManual();
+  const device = await launchOffline(organization);
+  await device.navigate('DocumentViewer', {
+    documentId: organization.document.id,
+    page: 3,
+  });
+  fireEvent(
+    await screen.findByLabelText('PDF page 3'),
+    'error',
+    new Error('Render failed'),
+  );
+
+  await pressButton('Try again');
+
+  expect(await screen.findByLabelText('PDF page 3')).toBeOnTheScreen();
+});
+
+test('opens a PDF that was still downloading as soon as it arrives', async () => {
+  const organization = await createOrganization();
+  const device = await renderApp({
+    account: await addMember(organization),
+    usesSocket: false,
+  });
+  const { fileStore } = device.services;
+  const { downloadFile } = fileStore;
+  let resumeDownload;
+  const resumption = new Promise(resolve => {
+    resumeDownload = resolve;
+  });
+  fileStore.downloadFile = request =>
+    resumption.then(() => downloadFile(request));
+  const { id } = await uploadPdf(organization.admin, { pageTexts: PAGE_TEXTS });
+  const sync = device.sync();
+  await device.navigate('DocumentViewer', { documentId: id });
+  await screen.findByText('Downloading this PDF');
+
+  resumeDownload();
+  await sync;
+
+  expect(await screen.findByLabelText('PDF page 1')).toBeOnTheScreen();
+});
+
 test('warns that results may be missing when the index is lost offline', async () => {
   const device = await launchOffline(await publishManual());
   await device.services.searchDatabase.reset();

@@ -1,4 +1,4 @@
-const { expect, test } = require('../support/playwright');
+const { expect, pressButton, test } = require('../support/playwright');
 
 test('search', async ({ page, app }) => {
   await app.open('member');
@@ -67,6 +67,25 @@ test('PDF that has not downloaded', async ({ page, app }) => {
   await app.navigate('DocumentViewer', { documentId });
   await expect(page.getByText('Not on this phone yet')).toBeVisible();
   await app.capture('viewer-missing');
+
+  // Left unanswered, so that the download stays in progress.
+  await page.route(/\/documents\/.+\/file/, () => {});
+  await pressButton(page, 'Download now');
+  await expect(page.getByText('Downloading this PDF')).toBeVisible();
+  await app.capture('viewer-downloading');
+});
+
+test('PDF that does not open', async ({ page, app }) => {
+  await app.open('member');
+  const { id: documentId } = await app.findRecord('Protocol manual');
+  await page.evaluate(() => {
+    const { loadPdf } = window.preview;
+    window.preview.loadPdf = () => loadPdf('/settings.json');
+  });
+
+  await app.navigate('DocumentViewer', { documentId });
+  await expect(page.getByText('This PDF did not open')).toBeVisible();
+  await app.capture('viewer-unreadable');
 });
 
 test('PDF that find cannot fully search', async ({ page, app }) => {
