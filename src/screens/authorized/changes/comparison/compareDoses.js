@@ -1,14 +1,14 @@
 import {
+  formatBaseDose,
   formatConcentration,
   formatDoseCriteria,
-  formatDoseRule,
   formatQuantity,
   formatRoute,
   getAmountUnit,
   isDoseRowSupported,
   isPresent,
+  listDoseLimits,
 } from '../../../../calculators';
-import { formatDoseSummary } from '../../admin/editor/dose/doseLabels';
 import { compareDoseRows } from '../../admin/editor/review/doseReview';
 import { diffText } from './wordDiff';
 
@@ -18,7 +18,7 @@ const formatLimit = (label, amount, row) =>
     : `no ${label}`;
 
 const listFacts = row => [
-  formatDoseRule({ ...row, minDose: null, maxDose: null }),
+  formatBaseDose(row),
   formatLimit('min', row.minDose, row),
   formatLimit('max', row.maxDose, row),
   formatConcentration(row) ?? 'no concentration',
@@ -27,16 +27,21 @@ const listFacts = row => [
   row.indication || 'any indication',
 ];
 
+function listWholeRule(row) {
+  if (!row) {
+    return [];
+  }
+  return isDoseRowSupported(row)
+    ? [
+        formatBaseDose(row),
+        ...listDoseLimits(row),
+        formatConcentration(row),
+      ].filter(Boolean)
+    : ['Update the app'];
+}
+
 function describeDifference(previous, next) {
   if (!previous || !next || ![previous, next].every(isDoseRowSupported)) {
-    const listWholeRule = row => {
-      if (!row) {
-        return [];
-      }
-      return isDoseRowSupported(row)
-        ? formatDoseSummary(row).split(' · ')
-        : ['Update the app'];
-    };
     return { was: listWholeRule(previous), now: listWholeRule(next) };
   }
   const previousFacts = listFacts(previous);
