@@ -1,3 +1,4 @@
+import asyncio
 import hashlib
 import io
 import os
@@ -15,7 +16,7 @@ from app.documents.images import reencode_image
 from app.documents.jobs import delete_unused_files, delete_unused_images
 from app.documents.limits import MAX_PDF_BYTES, FileRejectedError
 from app.documents.models import StoredFile
-from app.documents.storage import CHUNK_BYTES, read_chunks
+from app.documents.storage import CHUNK_BYTES, MAX_CONCURRENT_READ_COUNT, read_chunks
 from tests.builders import Account, read_error, read_json
 from tests.content_builders import (
     create_item,
@@ -67,6 +68,23 @@ class TestStorage:
             return [pool.checkedout() async for _ in read_chunks(session_factory, file)]
 
         assert run_job(count_connections) == [0, 0, 0]
+
+    def test_concurrent_downloads_leave_connections_for_other_requests(
+        self, admin: Account, app: FastAPI, run_job: Callable[..., Any]
+    ) -> None:
+        document = upload_pdf(admin, build_large_pdf())
+        file = StoredFile(
+            org_id=admin.org_id, sha256=document["sha256"], size_bytes=document["sizeBytes"]
+        )
+
+        async def count_peak_connections(session_factory: Any) -> int:
+            async def download_file() -> int:
+                pool = app.state.engine.pool
+                return max([pool.checkedout() async for _ in read_chunks(session_factory, file)])
+
+            return max(await asyncio.gather(*(download_file() for _ in range(20))))
+
+        assert run_job(count_peak_connections) <= MAX_CONCURRENT_READ_COUNT
 
     def test_refuses_a_member_before_reading_the_body(self, member: Account) -> None:
         read_chunk_counts = []

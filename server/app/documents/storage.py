@@ -1,5 +1,6 @@
 """Stores file bytes in PostgreSQL and reads them back, one chunk in memory at a time."""
 
+import asyncio
 import math
 from collections.abc import AsyncIterator
 from dataclasses import dataclass
@@ -14,6 +15,11 @@ from app.database import SessionFactory
 from app.documents.models import PDF_MEDIA_TYPE, FileChunk, StoredFile, TextStatus
 
 CHUNK_BYTES = 256 * 1024
+MAX_CONCURRENT_READ_COUNT = 3
+
+# The pool is not fair: a download that returns a connection can take it again ahead of a waiting
+# request. This semaphore is first in, first out, and leaves the rest of the pool to other requests.
+read_semaphore = asyncio.Semaphore(MAX_CONCURRENT_READ_COUNT)
 
 CHUNK_QUERY = select(FileChunk.data).where(
     FileChunk.org_id == bindparam("org_id"),
@@ -65,7 +71,7 @@ async def read_chunks(session_factory: SessionFactory, file: StoredFile) -> Asyn
         parameters = {"org_id": file.org_id, "sha256": file.sha256, "index": index}
         # A client that disconnects cancels the stream; a cancelled query would cost the connection.
         with anyio.CancelScope(shield=True):
-            async with session_factory() as session:
+            async with read_semaphore, session_factory() as session:
                 data = (await session.execute(CHUNK_QUERY, parameters)).scalar_one()
         yield data
 
