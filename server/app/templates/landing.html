@@ -6,16 +6,48 @@
     <meta name="robots" content="noindex" />
     <title>Open Jumpbag</title>
     <style>
-      :root { color-scheme: light dark; font: 16px/1.5 Lato, system-ui, sans-serif; }
-      body { margin: 0; text-align: center; }
-      header { padding: 56px 24px; border-radius: 0 0 30px 30px; background: #f7941e; color: #1a1a1a; font-weight: bold; }
-      header strong { display: block; font-size: 32px; }
-      main { max-width: 400px; margin: 0 auto; padding: 16px 24px; }
-      a:not([hidden]) { display: block; padding: 16px; border-radius: 12px; background: #f7941e; color: #1a1a1a; font-weight: bold; text-decoration: none; }
+      :root {
+        color-scheme: light dark;
+        font:
+          16px/1.5 Lato,
+          system-ui,
+          sans-serif;
+      }
+      body {
+        margin: 0;
+        text-align: center;
+      }
+      header {
+        padding: 56px 24px;
+        border-radius: 0 0 30px 30px;
+        background: #f7941e;
+        color: #1a1a1a;
+        font-weight: bold;
+      }
+      header strong {
+        display: block;
+        font-size: 32px;
+      }
+      main {
+        max-width: 400px;
+        margin: 0 auto;
+        padding: 16px 24px;
+      }
+      a:not([hidden]) {
+        display: block;
+        padding: 16px;
+        border-radius: 12px;
+        background: #f7941e;
+        color: #1a1a1a;
+        font-weight: bold;
+        text-decoration: none;
+      }
     </style>
   </head>
   <body>
-    <header><strong>Jumpbag</strong>Your protocols, with or without signal</header>
+    <header>
+      <strong>Jumpbag</strong>Your protocols, with or without signal
+    </header>
     <main>
       <h1 id="title">This link is incomplete</h1>
       <a id="app-link" hidden>Open Jumpbag</a>
@@ -29,7 +61,10 @@
       function showAppLink(title, url, helpText) {
         document.getElementById('title').textContent = title;
         document.getElementById('help').textContent = helpText;
-        Object.assign(document.getElementById('app-link'), { href: url, hidden: false });
+        Object.assign(document.getElementById('app-link'), {
+          href: url,
+          hidden: false,
+        });
       }
 
       if (/^[\w-]+$/.test(token || '')) {
