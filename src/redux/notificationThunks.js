@@ -10,7 +10,7 @@ import { startApp } from './sessionThunks';
 import { syncNow, syncRecords } from './syncThunks';
 
 // A phone that was off for weeks alerts for the newest; the list has the rest.
-export const MAX_DISPLAYED_AT_ONCE = 10;
+const MAX_DISPLAYED_AT_ONCE = 10;
 
 /** Displays those of `notifications`, newest first, that this device has not shown. */
 export const displayNotifications =

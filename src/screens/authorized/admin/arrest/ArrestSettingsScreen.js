@@ -1,24 +1,15 @@
 import { useController, useForm } from 'react-hook-form';
 import { useSelector } from 'react-redux';
-import { updateOrganization } from '../../../../api/organizations';
 import {
-  Button,
   Card,
-  ErrorNotice,
   FieldRow,
   FormTextField,
-  Screen,
   SelectField,
-  showToast,
   ThemedText,
-  UnsavedChangesGuard,
 } from '../../../../components';
-import { useFormAction } from '../../../../hooks/useAction';
-import { useAdminWrite } from '../../../../hooks/useAdminWrite';
-import { useLeaveAfterSave } from '../../../../hooks/useLeaveAfterSave';
 import { selectContentItems } from '../../../../redux/slices/librarySlice';
-import { selectOrganization } from '../../../../redux/slices/sessionSlice';
 import { selectArrestSettings } from '../../../../redux/timerThunks';
+import { SettingsScreen } from '../SettingsScreen';
 import {
   buildFormValues,
   buildSettings,
@@ -95,36 +86,16 @@ function DoseCards({ control }) {
 }
 
 export function ArrestSettingsScreen() {
-  const organizationId = useSelector(state => selectOrganization(state)?.id);
   const settings = useSelector(selectArrestSettings);
-  const runWrite = useAdminWrite();
-  const { isLeaving, leave } = useLeaveAfterSave();
   const form = useForm({ defaultValues: buildFormValues(settings) });
-  const { isDirty } = form.formState;
-  const save = useFormAction(form, async values => {
-    const changes = { settings: { arrest: buildSettings(values) } };
-    await runWrite(api =>
-      updateOrganization(api, { id: organizationId, ...changes }),
-    );
-    showToast('Arrest timer saved');
-    leave();
-  });
 
   return (
-    <Screen
+    <SettingsScreen
       title="Arrest timer"
       subtitle="For every member’s phone"
-      footer={
-        <>
-          <ErrorNotice message={save.errorText} />
-          <Button
-            label="Save"
-            disabled={!isDirty}
-            isLoading={save.isRunning}
-            onPress={save.submit}
-          />
-        </>
-      }
+      form={form}
+      buildChanges={values => ({ settings: { arrest: buildSettings(values) } })}
+      successMessage="Arrest timer saved"
     >
       <Card title="Intervals">
         <FieldRow>
@@ -141,7 +112,6 @@ export function ArrestSettingsScreen() {
         </FieldRow>
       </Card>
       <DoseCards control={form.control} />
-      <UnsavedChangesGuard hasChanges={isDirty && !isLeaving} />
-    </Screen>
+    </SettingsScreen>
   );
 }

@@ -1,18 +1,15 @@
-import {
-  parseDecimal,
-  parseInRange,
-  roundToPlaces,
-} from '../../../../calculators';
+import { parseDecimal, roundToPlaces } from '../../../../calculators';
 import { DEFAULT_ARREST_INTERVALS } from '../../../../utils/timers';
 import { ROW_LIST_KEYS } from '../../timers/arrest/arrestDoses';
+import { requireInRange } from '../rangeRules';
 
 export const NO_PROTOCOL = '';
 
-const INTERVAL_RANGE = { min: 0.5, max: 30, unit: 'min' };
-
-export const INTERVAL_RULES = {
-  validate: text => parseInRange(text, INTERVAL_RANGE).error ?? true,
-};
+export const INTERVAL_RULES = requireInRange({
+  min: 0.5,
+  max: 30,
+  unit: 'min',
+});
 
 const mapRowLists = getRowIds =>
   Object.fromEntries(

@@ -39,7 +39,7 @@ export function AdminHubScreen({ navigation }) {
     item => item.pendingChange,
   ).length;
   const [isChoosingType, setIsChoosingType] = useState(false);
-  const linkTo = (routeName, params) => () =>
+  const createOpenHandler = (routeName, params) => () =>
     navigation.navigate(routeName, params);
 
   function openNewItem(value) {
@@ -60,13 +60,13 @@ export function AdminHubScreen({ navigation }) {
           icon={FileUp}
           title="PDFs"
           subtitle="Upload a manual and split it into items"
-          onPress={linkTo('Documents')}
+          onPress={createOpenHandler('Documents')}
         />
         <ListRow
           icon={Hospital}
           title="New hospital"
           subtitle="Phones, capabilities and door codes"
-          onPress={linkTo('HospitalEditor')}
+          onPress={createOpenHandler('HospitalEditor')}
         />
       </RowGroup>
       <RowGroup label="Spreadsheets">
@@ -74,13 +74,13 @@ export function AdminHubScreen({ navigation }) {
           icon={FileSpreadsheet}
           title="Medications"
           subtitle="Import or export doses"
-          onPress={linkTo('Import', { kind: 'medications' })}
+          onPress={createOpenHandler('Import', { kind: 'medications' })}
         />
         <ListRow
           icon={FileSpreadsheet}
           title="Hospitals"
           subtitle="Import or export the directory"
-          onPress={linkTo('Import', { kind: 'hospitals' })}
+          onPress={createOpenHandler('Import', { kind: 'hospitals' })}
         />
       </RowGroup>
       <RowGroup label="Change control">
@@ -92,13 +92,13 @@ export function AdminHubScreen({ navigation }) {
               ? `${formatCount(pendingCount, 'change')} waiting`
               : 'None waiting'
           }
-          onPress={linkTo('PendingChanges')}
+          onPress={createOpenHandler('PendingChanges')}
         />
         <ListRow
           icon={ArchiveRestore}
           title="Deleted items"
           subtitle="See their history or restore one"
-          onPress={linkTo('DeletedItems')}
+          onPress={createOpenHandler('DeletedItems')}
         />
       </RowGroup>
       <RowGroup label="Crew and settings">
@@ -106,25 +106,25 @@ export function AdminHubScreen({ navigation }) {
           icon={Users}
           title="Members"
           subtitle="Invite, promote and remove"
-          onPress={linkTo('Members')}
+          onPress={createOpenHandler('Members')}
         />
         <ListRow
           icon={Send}
           title="Send notification"
           subtitle="A message to every member"
-          onPress={linkTo('SendNotification')}
+          onPress={createOpenHandler('SendNotification')}
         />
         <ListRow
           icon={Building2}
           title="Organization settings"
           subtitle="Name and pediatric limits"
-          onPress={linkTo('OrganizationSettings')}
+          onPress={createOpenHandler('OrganizationSettings')}
         />
         <ListRow
           icon={HeartPulse}
           title="Arrest timer"
           subtitle="Its doses, joules and intervals"
-          onPress={linkTo('ArrestSettings')}
+          onPress={createOpenHandler('ArrestSettings')}
         />
       </RowGroup>
       <OptionSheet

@@ -9,6 +9,7 @@ import {
   RowList,
   Screen,
 } from '../../../../components';
+import { spacing } from '../../../../styles';
 import { formatCount } from '../../../../utils/text';
 import { assignColumn, listColumns } from './columnMapping';
 import { IMPORT_KINDS } from './importKinds';
@@ -25,12 +26,11 @@ export function MappingStep({ kind, flow }) {
     .map(field => field.label);
   const fieldOptions = result.fields.map(field => {
     const source = columns.find(column => column.field === field);
+    const unmappedText = field.isRequired ? 'Required' : undefined;
     return {
       value: field.key,
       label: field.label,
-      description: source
-        ? `From “${source.name}”`
-        : field.isRequired && 'Required',
+      description: source ? `From “${source.name}”` : unmappedText,
     };
   });
 
@@ -98,5 +98,5 @@ export function MappingStep({ kind, flow }) {
 }
 
 const styles = StyleSheet.create({
-  fieldChip: { maxWidth: '55%', marginLeft: 8 },
+  fieldChip: { maxWidth: '55%', marginLeft: spacing.sm },
 });

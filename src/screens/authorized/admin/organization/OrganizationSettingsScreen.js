@@ -1,29 +1,14 @@
 import { useForm } from 'react-hook-form';
 import { useSelector } from 'react-redux';
-import { updateOrganization } from '../../../../api/organizations';
-import { parseDecimal, parseInRange } from '../../../../calculators';
-import {
-  Button,
-  Card,
-  ErrorNotice,
-  FormTextField,
-  Screen,
-  showToast,
-  ThemedText,
-  UnsavedChangesGuard,
-} from '../../../../components';
-import { useFormAction } from '../../../../hooks/useAction';
-import { useAdminWrite } from '../../../../hooks/useAdminWrite';
-import { useLeaveAfterSave } from '../../../../hooks/useLeaveAfterSave';
+import { parseDecimal } from '../../../../calculators';
+import { Card, FormTextField, ThemedText } from '../../../../components';
 import { selectOrganization } from '../../../../redux/slices/sessionSlice';
 import { requireText } from '../../../../utils/fieldRules';
+import { requireInRange } from '../rangeRules';
+import { SettingsScreen } from '../SettingsScreen';
 
 const AGE_LIMIT_RANGE = { min: 1, max: 21, unit: 'years', isInteger: true };
 const WEIGHT_LIMIT_RANGE = { min: 10, max: 100, unit: 'kg' };
-
-const requireInRange = range => ({
-  validate: text => parseInRange(text, range).error ?? true,
-});
 
 /** Holds only the edited fields, so that another admin's change to the others survives. */
 function buildChanges(values, dirtyFields) {
@@ -36,9 +21,7 @@ function buildChanges(values, dirtyFields) {
   };
 }
 
-function OrganizationForm({ organization: { id, name, settings } }) {
-  const runWrite = useAdminWrite();
-  const { isLeaving, leave } = useLeaveAfterSave();
+function OrganizationForm({ organization: { name, settings } }) {
   const form = useForm({
     defaultValues: {
       name,
@@ -48,28 +31,14 @@ function OrganizationForm({ organization: { id, name, settings } }) {
       },
     },
   });
-  const { isDirty, dirtyFields } = form.formState;
-  const save = useFormAction(form, async values => {
-    const changes = buildChanges(values, dirtyFields);
-    await runWrite(api => updateOrganization(api, { id, ...changes }));
-    showToast('Settings saved');
-    leave();
-  });
+  const { dirtyFields } = form.formState;
 
   return (
-    <Screen
+    <SettingsScreen
       title="Organization settings"
-      footer={
-        <>
-          <ErrorNotice message={save.errorText} />
-          <Button
-            label="Save"
-            disabled={!isDirty}
-            isLoading={save.isRunning}
-            onPress={save.submit}
-          />
-        </>
-      }
+      form={form}
+      buildChanges={values => buildChanges(values, dirtyFields)}
+      successMessage="Settings saved"
     >
       <Card>
         <FormTextField
@@ -104,8 +73,7 @@ function OrganizationForm({ organization: { id, name, settings } }) {
           keyboardType="decimal-pad"
         />
       </Card>
-      <UnsavedChangesGuard hasChanges={isDirty && !isLeaving} />
-    </Screen>
+    </SettingsScreen>
   );
 }
 
