@@ -42,6 +42,10 @@ test('editors', async ({ page, app }) => {
     .getByRole('switch', { name: 'Published' })
     .scrollIntoViewIfNeeded();
   await app.capture('editor-protocol-pdfs');
+  await getButton(page, 'Link pages of a manual').click();
+  await expect(page.locator('.pdf-view canvas')).toBeVisible();
+  await app.capture('editor-page-range');
+  await getButton(page, 'Close').click();
   await getButton(page, 'Preview item').click();
   await app.capture('editor-preview');
   await getButton(page, 'Close').click();

@@ -4,6 +4,7 @@ const {
   generateManual,
   MEDICATION_SHEET,
 } = require('../support/manuals');
+const { uploadPdf } = require('../support/pdfs');
 const { expect, test } = require('../support/playwright');
 
 const HEADINGS = [
@@ -94,6 +95,28 @@ test('replace a split manual', async ({ page, app }) => {
   await clickButton(page, /^Split into protocols/);
   await expect(page.getByText('The pages did not load')).toBeVisible();
   await app.capture('split-offline');
+});
+
+test('a PDF whose text extraction failed', async ({ page, app }) => {
+  const { admin } = await createOrganization();
+  const { id } = await uploadPdf(admin, {
+    bytes: await generateManual(HEADINGS),
+  });
+  // A real failure needs a file that exhausts the extraction's time or memory limit.
+  await page.route(`${process.env.TEST_API_URL}/sync*`, async route => {
+    const response = await route.fetch();
+    const json = await response.json();
+    json.documents = json.documents.map(document => ({
+      ...document,
+      textStatus: 'failed',
+      textFailureReason: 'file_too_complex',
+    }));
+    await route.fulfill({ response, json });
+  });
+  await app.open(admin);
+  await app.navigate('DocumentManage', { documentId: id });
+  await expect(page.getByText(/too complex to read/)).toBeVisible();
+  await app.capture('document-extraction-failed');
 });
 
 test('import medications', async ({ page, app }) => {

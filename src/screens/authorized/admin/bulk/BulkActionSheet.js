@@ -5,7 +5,11 @@ import { useAdminAction } from '../../../../hooks/useAdminAction';
 import { formatCount } from '../../../../utils/text';
 import { ImpactSheet } from '../editor/ImpactSheet';
 import { PublishReviewSheet } from '../editor/PublishReviewSheet';
-import { listItemVersions, listPublishChanges } from './bulkSelection';
+import {
+  listItemVersions,
+  listPublishChanges,
+  mergePendingPublications,
+} from './bulkSelection';
 import { CategorySheet } from './CategorySheet';
 
 const RESULT_VERBS = {
@@ -58,6 +62,7 @@ export function BulkActionSheet({
         {...sheetProps}
         isVisible
         changes={changes}
+        initialChoice={{ publication: mergePendingPublications(items) }}
         isSaving={write.isRunning}
         onConfirm={({ publication }) => applyAction({ publication })}
       />

@@ -30,3 +30,25 @@ export const listItemVersions = items =>
     version,
     pendingChangeSavedAt: pendingChange?.savedAt,
   }));
+
+/** One publication replaces those of the items' pending changes, so it starts from them all. */
+export function mergePendingPublications(items) {
+  const entries = items
+    .filter(item => item.pendingChange)
+    .map(({ title, pendingChange }) => ({
+      title,
+      ...pendingChange.publication,
+    }));
+  return {
+    changeNote: entries
+      .filter(entry => entry.changeNote)
+      .map(({ title, changeNote }) =>
+        items.length > 1 ? `${title}: ${changeNote}` : changeNote,
+      )
+      .join('\n'),
+    requiresAcknowledgement: entries.some(
+      entry => entry.requiresAcknowledgement,
+    ),
+    notifyMembers: entries.some(entry => entry.notifyMembers),
+  };
+}

@@ -1,4 +1,8 @@
-import { isPublishable, listPublishChanges } from './bulkSelection';
+import {
+  isPublishable,
+  listPublishChanges,
+  mergePendingPublications,
+} from './bulkSelection';
 
 test.each([
   ['draft', undefined, true],
@@ -22,4 +26,26 @@ test('reviews the pending change rather than the live item', () => {
   const [change] = listPublishChanges([{ pendingChange: { snapshot } }]);
 
   expect(change.next).toBe(snapshot);
+});
+
+test('keeps the notes and options of several pending changes', () => {
+  const buildItem = (title, publication) => ({
+    title,
+    pendingChange: { publication },
+  });
+
+  const publication = mergePendingPublications([
+    buildItem('Fentanyl', { changeNote: 'New vial' }),
+    buildItem('Midazolam', {
+      changeNote: 'Lower max',
+      requiresAcknowledgement: true,
+    }),
+    { title: 'Naloxone' },
+  ]);
+
+  expect(publication).toEqual({
+    changeNote: 'Fentanyl: New vial\nMidazolam: Lower max',
+    requiresAcknowledgement: true,
+    notifyMembers: false,
+  });
 });

@@ -21,7 +21,11 @@ import { selectMode } from '../../../../redux/slices/preferencesSlice';
 import { MODE_LABELS } from '../../../../utils/contentTypes';
 import { sortNaturally } from '../../../../utils/naturalSort';
 import { formatCount, joinDetails } from '../../../../utils/text';
-import { findDocumentUsage, findReplacement } from './documentUsage';
+import {
+  findDocumentUsage,
+  findReplacement,
+  isLibraryPdf,
+} from './documentUsage';
 
 const TEXT_STATUS_LABELS = {
   pending: 'Reading the text…',
@@ -60,14 +64,7 @@ export function DocumentsScreen({ navigation }) {
   const documents = useSelector(selectDocuments);
   const pdfs = useMemo(
     () =>
-      sortNaturally(
-        documents.filter(
-          document =>
-            document.mediaType === 'application/pdf' &&
-            !document.replacesDocumentId,
-        ),
-        document => document.title,
-      ),
+      sortNaturally(documents.filter(isLibraryPdf), document => document.title),
     [documents],
   );
   const upload = useFileUpload(

@@ -23,3 +23,7 @@ export function findDocumentUsage(items, documentId) {
 /** Returns the new edition of the document that waits for its page review. */
 export const findReplacement = (documents, documentId) =>
   documents.find(document => document.replacesDocumentId === documentId);
+
+/** False for an image, and for a new edition that waits for its page review. */
+export const isLibraryPdf = document =>
+  document.mediaType === 'application/pdf' && !document.replacesDocumentId;

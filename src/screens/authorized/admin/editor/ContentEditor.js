@@ -3,21 +3,21 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
 import {
   createContentItem,
   deleteContentItem,
+  fetchContentItem,
   updateContentItem,
 } from '../../../../api/content';
 import { savePendingChange } from '../../../../api/revisions';
 import { BottomSheet, IconButton } from '../../../../components';
 import { useTheme } from '../../../../hooks/useTheme';
-import { selectContentItem } from '../../../../redux/slices/librarySlice';
 import { radius, spacing } from '../../../../styles';
 import { getContentType } from '../../../../utils/contentTypes';
 import { ContentBody } from '../../library/ContentBody';
+import { containsValues } from './containsValues';
 import { ContentFields } from './ContentFields';
-import { createFormValues, createSnapshot } from './contentForm';
+import { createFormValues, createSnapshot, getFormPath } from './contentForm';
 import { PendingChangeNotice, RemovedLinksNotice } from './EditorNotices';
 import { EditorScreen } from './EditorScreen';
 import { UploadCountContext } from './fields/uploadTracker';
@@ -40,57 +40,75 @@ export function ContentEditor({
     createFormValues(editsPendingChange ? pendingChange.snapshot : item),
   );
   const form = useForm({ defaultValues });
-  const editor = useEditorSave(form, { routeName: 'ContentDetail', id, isNew });
-  const latestPendingChange = useSelector(
-    state => selectContentItem(state, id)?.pendingChange,
-  );
   const [uploadCount, setUploadCount] = useState(0);
+  const editor = useEditorSave(form, {
+    routeName: 'ContentDetail',
+    id,
+    isNew,
+    getFormPath,
+    isUploading: uploadCount > 0,
+  });
   // {name: 'preview' | 'publish' | 'unpublish' | 'delete', snapshot} while a sheet is open.
   const [sheet, setSheet] = useState(null);
   const closeSheet = () => setSheet(null);
 
-  async function save(write, successMessage) {
-    await editor.saveRecord(write, successMessage);
+  async function saveItem(save) {
+    await editor.saveRecord(save);
     closeSheet();
   }
 
-  function saveNow(snapshot, successMessage, publication) {
-    // Another admin's newer pending change is held by the server, not discarded.
+  /** Another admin's newer pending change is held by the server, not discarded. */
+  async function updateItem(api, fields) {
     const discardsPendingChange =
       editsPendingChange &&
-      latestPendingChange?.savedAt === pendingChange.savedAt;
-    const fields = { ...snapshot, id, publication };
-    return save(
-      api =>
-        isNew
-          ? createContentItem(api, fields)
-          : updateContentItem(api, {
-              ...fields,
-              version,
-              discardsPendingChange,
-            }),
-      successMessage,
-    );
+      (await fetchContentItem(api, id)).pendingChange?.savedAt ===
+        pendingChange.savedAt;
+    return updateContentItem(api, {
+      ...fields,
+      version,
+      discardsPendingChange,
+    });
   }
 
-  function publish({ publication, effectiveAt, isDeferred }) {
-    if (!isDeferred) {
-      return saveNow(sheet.snapshot, 'Published', publication);
-    }
+  function saveNow(snapshot, successMessage, publication) {
+    const fields = { ...snapshot, id, publication };
+    return saveItem({
+      request: fields,
+      write: api => (isNew ? createContentItem : updateItem)(api, fields),
+      isStored: async api =>
+        containsValues(await fetchContentItem(api, id), snapshot),
+      successMessage,
+    });
+  }
+
+  function saveAsPending(snapshot, publication, effectiveAt) {
     const replacesSavedAt = pendingChange?.savedAt ?? null;
     const change = {
-      ...sheet.snapshot,
+      ...snapshot,
       id,
       version,
       publication,
       effectiveAt,
       replacesSavedAt,
     };
-    return save(
-      api => savePendingChange(api, change),
-      effectiveAt ? 'Change scheduled' : 'Saved as a pending change',
-    );
+    return saveItem({
+      request: change,
+      write: api => savePendingChange(api, change),
+      isStored: async api =>
+        containsValues(await fetchContentItem(api, id), {
+          version,
+          pendingChange: { snapshot, publication, effectiveAt },
+        }),
+      successMessage: effectiveAt
+        ? 'Change scheduled'
+        : 'Saved as a pending change',
+    });
   }
+
+  const confirmReview = ({ publication, effectiveAt, isDeferred }) =>
+    isDeferred
+      ? saveAsPending(sheet.snapshot, publication, effectiveAt)
+      : saveNow(sheet.snapshot, 'Published', publication);
 
   function startSave(values) {
     const snapshot = createSnapshot(values);
@@ -114,7 +132,6 @@ export function ContentEditor({
       {...{ form, editor, reload }}
       title={`${isNew ? 'New' : 'Edit'} ${getContentType(item).noun}`}
       subtitle={isNew ? null : `Version ${version}`}
-      isUploading={uploadCount > 0}
       onSave={startSave}
       actions={
         <>
@@ -156,10 +173,10 @@ export function ContentEditor({
       <PublishReviewSheet
         isVisible={sheet?.name === 'publish'}
         changes={[{ current: isNew ? null : item, next: sheet?.snapshot }]}
-        pendingChange={editsPendingChange ? pendingChange : null}
+        initialChoice={editsPendingChange ? pendingChange : null}
         canSchedule={isLive}
         isSaving={editor.action.isRunning}
-        onConfirm={publish}
+        onConfirm={confirmReview}
         onClose={closeSheet}
       />
       <ImpactSheet

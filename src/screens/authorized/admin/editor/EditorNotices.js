@@ -2,7 +2,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { Button, Notice } from '../../../../components';
 import { formatDateAndTime } from '../../../../utils/dates';
 
-function describePendingChange({ status, effectiveAt }) {
+function formatChangeNoun({ status, effectiveAt }) {
   if (status === 'held') {
     return 'a held change, written before the live version last changed';
   }
@@ -18,23 +18,26 @@ export function PendingChangeNotice({
   canSwitch,
   onSwitch,
 }) {
-  const changeText = describePendingChange(item.pendingChange);
+  const changeText = formatChangeNoun(item.pendingChange);
+  const isLive = item.status === 'published';
+  const currentText = isLive ? 'the live version' : 'the draft';
+  const crewText = isLive
+    ? `Crews see version ${item.version}.`
+    : 'This item is not published.';
   return (
     <Notice
       icon={CalendarClock}
       message={
         editsPendingChange
-          ? `You are editing ${changeText}. Crews see version ${item.version}.`
-          : `You are editing the live version. This item also has ${changeText}. Publishing now holds that change; saving for later replaces it.`
+          ? `You are editing ${changeText}. ${crewText}`
+          : `You are editing ${currentText}. This item also has ${changeText}. ${isLive ? 'Publishing now holds that change; saving for later replaces it.' : 'Saving holds that change.'}`
       }
     >
       {canSwitch && (
         <Button
           variant="secondary"
           isCompact
-          label={
-            editsPendingChange ? 'Edit the live version' : 'Edit the change'
-          }
+          label={editsPendingChange ? `Edit ${currentText}` : 'Edit the change'}
           onPress={onSwitch}
         />
       )}

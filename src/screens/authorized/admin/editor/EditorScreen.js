@@ -17,7 +17,6 @@ export function EditorScreen({
   form,
   editor,
   reload,
-  isUploading = false,
   onSave,
   children,
   ...screenProps
@@ -30,8 +29,8 @@ export function EditorScreen({
         <>
           <ErrorNotice message={reload.errorText ?? editor.errorText} />
           <Button
-            label={isUploading ? 'Uploading…' : 'Save'}
-            disabled={isUploading || editor.hasConflict}
+            label={editor.isUploading ? 'Uploading…' : 'Save'}
+            disabled={editor.isUploading || editor.hasConflict}
             isLoading={editor.action.isRunning}
             onPress={editor.createSubmitHandler(onSave)}
           />

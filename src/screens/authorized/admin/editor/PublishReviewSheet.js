@@ -156,7 +156,10 @@ function OpenReviewSheet({
             options={options}
             canSchedule={canSchedule}
             scheduleError={scheduleError}
-            onChange={onChangeOptions}
+            onChange={changedOptions => {
+              setScheduleError(null);
+              onChangeOptions(changedOptions);
+            }}
           />
         }
         keyboardShouldPersistTaps="handled"
@@ -175,7 +178,7 @@ function OpenReviewSheet({
  * @param {object} props
  * @param {boolean} props.isVisible
  * @param {{current: object | null, next: object}[]} props.changes The cached item, and what replaces it.
- * @param {{publication?: object, effectiveAt?: string}} [props.pendingChange] Prefills the options.
+ * @param {{publication?: object, effectiveAt?: string}} [props.initialChoice] Prefills the options.
  * @param {boolean} [props.canSchedule] Offers to schedule the change or keep it pending.
  * @param {boolean} [props.isSaving]
  * @param {string} [props.errorText]
@@ -184,7 +187,7 @@ function OpenReviewSheet({
  */
 export function PublishReviewSheet({
   isVisible,
-  pendingChange,
+  initialChoice,
   ...sheetProps
 }) {
   const [editedOptions, setEditedOptions] = useState({});
@@ -195,7 +198,7 @@ export function PublishReviewSheet({
     <OpenReviewSheet
       {...sheetProps}
       options={{
-        ...createInitialOptions(pendingChange ?? {}),
+        ...createInitialOptions(initialChoice ?? {}),
         ...editedOptions,
       }}
       onChangeOptions={changedOptions =>

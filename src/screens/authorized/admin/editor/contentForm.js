@@ -12,6 +12,14 @@ const splitEntries = (text, separator) =>
 // A comma between digits is part of a number, as in "1:10,000".
 const TAG_SEPARATOR_PATTERN = /,(?!\d{3}\b)/;
 
+// Splits "body.sections.2.heading" into "body.sections", "2" and ".heading".
+const LIST_PATH_PATTERN = /^(.*?)(?:\.(\d+)(.*))?$/;
+const TEXT_FIELDS_BY_LIST_PATH = {
+  tags: 'tagsText',
+  'body.indications': 'indicationLines',
+  'body.contraindications': 'contraindicationLines',
+};
+
 export const createSection = () => ({
   id: createUuid(),
   heading: '',
@@ -102,6 +110,15 @@ export function createFormValues(snapshot) {
   };
 }
 
+const listUsedSections = ({ body, medicationLinks }) =>
+  body.sections.filter(
+    section =>
+      section.heading.trim() ||
+      section.markdown.trim() ||
+      section.imageDocId ||
+      medicationLinks.some(link => link.sectionId === section.id),
+  );
+
 /** The snapshot that the form's `values` describe. Lines not yet added to a checklist are kept. */
 export function createSnapshot({
   isPublished,
@@ -109,14 +126,9 @@ export function createSnapshot({
   indicationLines,
   contraindicationLines,
   newChecklistLines,
-  body,
   ...values
 }) {
-  const isSectionUsed = section =>
-    section.heading.trim() ||
-    section.markdown.trim() ||
-    section.imageDocId ||
-    values.medicationLinks.some(link => link.sectionId === section.id);
+  const { body } = values;
   return {
     ...values,
     title: values.title.trim(),
@@ -133,10 +145,24 @@ export function createSnapshot({
       drugClass: body.drugClass.trim() || null,
       indications: splitEntries(indicationLines, '\n'),
       contraindications: splitEntries(contraindicationLines, '\n'),
-      sections: body.sections.filter(isSectionUsed).map(section => ({
+      sections: listUsedSections(values).map(section => ({
         ...section,
         providerLevel: section.providerLevel.trim() || null,
       })),
     },
   };
+}
+
+/** The form field that shows the server's error at `path` of `createSnapshot(values)`. */
+export function getFormPath(path, values) {
+  const [, listPath, indexText, suffix] = LIST_PATH_PATTERN.exec(path);
+  const index = Number(indexText);
+  if (listPath === 'body.sections' && indexText) {
+    const section = listUsedSections(values)[index];
+    return `${listPath}.${values.body.sections.indexOf(section)}${suffix}`;
+  }
+  if (listPath === 'checklistItems' && !values.checklistItems[index]) {
+    return 'newChecklistLines';
+  }
+  return TEXT_FIELDS_BY_LIST_PATH[listPath] ?? path;
 }

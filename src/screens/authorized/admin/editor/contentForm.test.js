@@ -2,7 +2,9 @@ import {
   createChecklistItems,
   createEmptyItem,
   createFormValues,
+  createSection,
   createSnapshot,
+  getFormPath,
 } from './contentForm';
 
 const getTexts = items => items.map(item => item.text);
@@ -50,4 +52,22 @@ test('keeps a thousands separator inside a tag', () => {
 
 test('drops a section that was left empty', () => {
   expect(createSnapshotWith('protocol', {}).body.sections).toEqual([]);
+});
+
+test.each([
+  ['title', 'title'],
+  ['doseRows.0.maxDose', 'doseRows.0.maxDose'],
+  ['tags.3', 'tagsText'],
+  ['body.indications', 'indicationLines'],
+  ['checklistItems.0.text', 'newChecklistLines'],
+  ['body.sections.0.imageDocId', 'body.sections.1.imageDocId'],
+])('shows the server error at %s beside %s', (path, expectedPath) => {
+  const sections = [createSection(), { ...createSection(), heading: 'Use' }];
+  const values = {
+    body: { sections },
+    medicationLinks: [],
+    checklistItems: [],
+  };
+
+  expect(getFormPath(path, values)).toBe(expectedPath);
 });

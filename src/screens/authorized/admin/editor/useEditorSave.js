@@ -9,15 +9,25 @@ import { setFieldErrors } from '../../../../utils/formErrors';
  * The saving, deleting and conflict handling that every editor shares.
  *
  * @param {object} form From useForm.
- * @param {{routeName: string, id: string, isNew: boolean}} record `routeName` is its detail screen.
+ * @param {object} options `id` and `isNew` of the record, and:
+ * @param {string} options.routeName The record's detail screen.
+ * @param {boolean} [options.isUploading]
+ * @param {(path: string, values: object) => string} [options.getFormPath] Maps a server field path to the form's.
  */
-export function useEditorSave(form, { routeName, id, isNew }) {
+export function useEditorSave(
+  form,
+  { routeName, id, isNew, isUploading = false, getFormPath = path => path },
+) {
   const navigation = useNavigation();
   const action = useAdminAction();
   const { isLeaving, leave } = useLeaveAfterSave();
   const scrollRef = useRef(null);
+  const unansweredRequestRef = useRef(null);
   const [hasConflict, setHasConflict] = useState(false);
   const { isDirty, errors } = form.formState;
+  const hasFieldErrors = Object.keys(errors).length > 0;
+  const isActionErrorResolved =
+    !hasFieldErrors && Object.keys(action.error?.fields ?? {}).length > 0;
 
   /** Returns a press handler that validates the form, then calls `onValid(values)`. */
   const createSubmitHandler = onValid => () => {
@@ -27,9 +37,34 @@ export function useEditorSave(form, { routeName, id, isNew }) {
     return form.handleSubmit(onValid)();
   };
 
-  /** Resolves to the ApiError, or to undefined once the editor is closing. */
-  async function saveRecord(write, successMessage) {
-    const { error } = await action.run(write);
+  /** A request that is repeated after a lost reply conflicts with its own first attempt. */
+  async function sendRequest(api, { request, write, isStored }) {
+    const requestText = JSON.stringify(request);
+    try {
+      await write(api);
+    } catch (error) {
+      if (error.code === 'offline') {
+        unansweredRequestRef.current = requestText;
+      }
+      const isRepeatConflict =
+        error.code === 'version_conflict' &&
+        unansweredRequestRef.current === requestText;
+      if (!isRepeatConflict || !(await isStored(api))) {
+        throw error;
+      }
+    }
+  }
+
+  /**
+   * @param {object} save
+   * @param {object} save.request What the admin chose to save.
+   * @param {(api: object) => Promise} save.write
+   * @param {(api: object) => Promise<boolean>} save.isStored Whether the server holds `request`.
+   * @param {string} save.successMessage
+   */
+  async function saveRecord({ successMessage, ...save }) {
+    const values = form.getValues();
+    const { error } = await action.run(api => sendRequest(api, save));
     if (!error) {
       showToast(successMessage);
       leave(isNew ? StackActions.replace(routeName, { id }) : undefined);
@@ -38,9 +73,11 @@ export function useEditorSave(form, { routeName, id, isNew }) {
       setHasConflict(true);
       scrollRef.current?.scrollTo({ y: 0 });
     } else {
-      setFieldErrors(form, error);
+      const fields = Object.entries(error.fields ?? {}).map(
+        ([path, message]) => [getFormPath(path, values), message],
+      );
+      setFieldErrors(form, { fields: Object.fromEntries(fields) });
     }
-    return error;
   }
 
   async function deleteRecord(write) {
@@ -61,9 +98,10 @@ export function useEditorSave(form, { routeName, id, isNew }) {
     action,
     hasConflict,
     scrollRef,
-    hasUnsavedChanges: isDirty && !isLeaving,
+    isUploading,
+    hasUnsavedChanges: (isDirty || isUploading) && !isLeaving,
     errorText:
-      action.errorText ??
-      (Object.keys(errors).length > 0 ? 'Check the marked fields.' : null),
+      (isActionErrorResolved ? null : action.errorText) ??
+      (hasFieldErrors ? 'Check the marked fields.' : null),
   };
 }

@@ -21,6 +21,7 @@ import { revealDoorCodes } from '../../../../redux/doorCodeThunks';
 import { selectHospital } from '../../../../redux/slices/librarySlice';
 import { selectIsOffline } from '../../../../redux/slices/syncSlice';
 import { syncRecords } from '../../../../redux/syncThunks';
+import { containsValues } from '../editor/containsValues';
 import { EditorScreen } from '../editor/EditorScreen';
 import { useEditedRecord } from '../editor/useEditedRecord';
 import { useEditorSave } from '../editor/useEditorSave';
@@ -51,6 +52,7 @@ const fetchHospital = id => async (dispatch, getState) => {
 };
 
 function HospitalForm({ hospital, reload }) {
+  const dispatch = useDispatch();
   const { id, version } = hospital;
   const isNew = version === undefined;
   const form = useForm({ defaultValues: createHospitalFormValues(hospital) });
@@ -61,12 +63,20 @@ function HospitalForm({ hospital, reload }) {
   });
   const [isDeleting, setIsDeleting] = useState(false);
 
-  function save(values) {
-    const fields = { ...createHospitalFields(values), id, version };
-    return editor.saveRecord(
-      api => (isNew ? createHospital : updateHospital)(api, fields),
-      'Hospital saved',
-    );
+  function saveHospital(values) {
+    const fields = createHospitalFields(values);
+    return editor.saveRecord({
+      request: fields,
+      write: api =>
+        (isNew ? createHospital : updateHospital)(api, {
+          ...fields,
+          id,
+          version,
+        }),
+      isStored: async () =>
+        containsValues(await dispatch(fetchHospital(id)), fields),
+      successMessage: 'Hospital saved',
+    });
   }
 
   async function confirmDeletion() {
@@ -87,7 +97,7 @@ function HospitalForm({ hospital, reload }) {
           />
         )
       }
-      onSave={save}
+      onSave={saveHospital}
     >
       <HospitalFields />
       <ConfirmSheet

@@ -14,7 +14,7 @@ export function usePageRange(document, initialPages, initialPreviewPage) {
     lastPage: formatInputText(initialPages?.lastPage),
   });
   const [previewPage, setPreviewPage] = useState(
-    Math.min(initialPages?.firstPage ?? initialPreviewPage, document.pageCount),
+    initialPages?.firstPage ?? initialPreviewPage,
   );
   const parsePage = (text, min = 1) =>
     parseInRange(text, { min, max: document.pageCount, isInteger: true });
@@ -37,7 +37,7 @@ export function usePageRange(document, initialPages, initialPreviewPage) {
       first.value && last.value
         ? { firstPage: first.value, lastPage: last.value }
         : null,
-    previewPage,
+    previewPage: Math.min(previewPage, document.pageCount),
     setPreviewPage,
     firstPageProps: getFieldProps('firstPage', first),
     lastPageProps: getFieldProps('lastPage', last),

@@ -67,7 +67,7 @@ export function PublishPendingButton({ item }) {
       <PublishReviewSheet
         isVisible={Boolean(changes)}
         changes={changes}
-        pendingChange={item.pendingChange}
+        initialChoice={item.pendingChange}
         canSchedule
         isSaving={action.isRunning}
         errorText={action.errorText}

@@ -48,7 +48,7 @@ export function RestoreButton({ id, revision, latestRevision }) {
       <PublishReviewSheet
         isVisible={Boolean(changes)}
         changes={changes}
-        pendingChange={{
+        initialChoice={{
           publication: { changeNote: `Restored version ${revision.version}.` },
         }}
         isSaving={action.isRunning}

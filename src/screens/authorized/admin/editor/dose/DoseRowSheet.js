@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import {
   FormProvider,
   useController,
@@ -181,6 +181,17 @@ export function DoseRowSheet({ title, doseRow, onDone, onClose }) {
   });
   const { isDirty, isSubmitted, errors } = form.formState;
   const [isDiscarding, setIsDiscarding] = useState(false);
+
+  // An edit revalidates only its own field, but may resolve another field's error.
+  useEffect(() => {
+    const subscription = form.watch(() => {
+      const invalidNames = Object.keys(form.formState.errors);
+      if (invalidNames.length > 0) {
+        form.trigger(invalidNames);
+      }
+    });
+    return () => subscription.unsubscribe();
+  }, [form]);
 
   if (isDiscarding) {
     return (

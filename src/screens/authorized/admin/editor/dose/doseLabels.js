@@ -3,7 +3,9 @@ import {
   formatDoseCriteria,
   formatDoseRule,
   formatRoute,
+  isDoseRowSupported,
 } from '../../../../../calculators';
+import { bindUnits } from '../../../../../utils/quantityText';
 import { joinDetails } from '../../../../../utils/text';
 
 /** "Pediatric, under 40 kg | IM | Seizure" */
@@ -16,8 +18,10 @@ export const formatDoseTitle = doseRow =>
 
 /** "0.2 mg/kg · max 10 mg · 5 mg/mL" */
 export const formatDoseSummary = (doseRow, separator = ' · ') =>
-  [...formatDoseRule(doseRow).split(' · '), formatConcentration(doseRow)]
+  [
+    ...formatDoseRule(doseRow).split(' · '),
+    isDoseRowSupported(doseRow) && formatConcentration(doseRow),
+  ]
     .filter(Boolean)
-    // A line breaks between the parts, never between a figure and its unit.
-    .map(part => part.replace(/ /g, '\u00A0'))
+    .map(bindUnits)
     .join(separator);

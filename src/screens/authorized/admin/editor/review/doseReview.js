@@ -1,6 +1,7 @@
 import {
   calculateDose,
   formatConcentration,
+  formatDoseCriteria,
   formatQuantity,
   getDoseUnit,
   getRuleUnit,
@@ -129,6 +130,16 @@ function listWarnings(previous, next) {
 const getPurpose = ({ population, route, indication }) =>
   [population, route, indication ?? ''].join('\n').toLowerCase();
 
+/** A row that was deleted and typed again is still a change of that dose. */
+function findReplacedRow(removedRows, next) {
+  const candidates = removedRows.filter(
+    row => getPurpose(row) === getPurpose(next),
+  );
+  const hasSameBands = row =>
+    formatDoseCriteria(row) === formatDoseCriteria(next);
+  return candidates.find(hasSameBands) ?? candidates[0] ?? null;
+}
+
 /**
  * Lists the rows that a publication adds, changes or removes.
  *
@@ -155,11 +166,7 @@ export function compareDoseRows(
     ) {
       return [];
     }
-    // A row that was deleted and typed again is still a change of that dose.
-    const previous =
-      sameRow ??
-      removedRows.find(row => getPurpose(row) === getPurpose(next)) ??
-      null;
+    const previous = sameRow ?? findReplacedRow(removedRows, next);
     const isComparable = [previous, next]
       .filter(Boolean)
       .every(isDoseRowSupported);

@@ -64,6 +64,18 @@ test('compares a retyped row with the row that it replaces', () => {
   ).toEqual(['dose']);
 });
 
+test('compares a retyped row with the removed row of its weight band', () => {
+  const infantRow = { ...ROW, id: 'infant', maxWeightKg: 10, dosePerKg: 1 };
+  const childRow = { ...ROW, id: 'child', minWeightKg: 10 };
+
+  expect(
+    listWarningKinds(
+      [infantRow, childRow],
+      [{ ...childRow, id: 'other', dosePerKg: 1.4 }],
+    ),
+  ).toEqual(['dose']);
+});
+
 test.each([
   ['a large intramuscular volume', { route: 'IM', concentrationPerMl: 0.5 }],
   ['a volume too small to draw up', { concentrationPerMl: 500 }],
