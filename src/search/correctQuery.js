@@ -1,21 +1,9 @@
-import { DICTIONARY_WORDS, getEquivalents, isDrugName } from './dictionary';
+import { getEquivalents, isDrugName } from './dictionary';
 import { isSingleLetter, isStopWord, splitWords } from './queryWords';
-import {
-  compareCosts,
-  getMaxEditCount,
-  isCorrectable,
-  MAX_CORRECTION_COST,
-  rankSpellings,
-} from './spelling';
-import { selectSimilarWords, selectWordFrequencies } from './vocabulary';
+import { isCorrectable, MAX_CORRECTION_COST } from './spelling';
+import { findSpellings, MAX_SUGGESTION_COUNT } from './spellingCandidates';
 
-const MAX_CANDIDATE_COUNT = 6;
-const MAX_SUGGESTION_COUNT = 3;
 const MAX_UNKNOWN_WORD_COUNT = 3;
-// A candidate this much further than the best one is not worth offering.
-const MAX_COST_SPREAD = 0.5;
-// Words that share this many letters, such as ventilate and ventilator, are offered once.
-const STEM_LENGTH = 6;
 const MAX_RARE_MATCH_COUNT = 2;
 const MIN_RARE_WORD_LENGTH = 7;
 const COMMON_SPELLING_FACTOR = 3;
@@ -32,78 +20,6 @@ function replaceWords(query, words, replacements) {
       text.slice(0, word.start) + replacements[index] + text.slice(word.end),
     query,
   );
-}
-
-/** Ranks the words that start with `prefix` and end with `suffix`. */
-async function rankCandidates(
-  database,
-  name,
-  { prefix = '', suffix = '' },
-  catalog,
-) {
-  const toolWords = catalog.toolEntries.flatMap(entry =>
-    entry.titleTerms.split(' '),
-  );
-  const otherWords = DICTIONARY_WORDS.concat(toolWords).filter(
-    word => word.startsWith(prefix) && word.endsWith(suffix),
-  );
-  const libraryWords = await selectSimilarWords(
-    database,
-    name,
-    `${prefix}*${suffix}`,
-    getMaxEditCount(name),
-  );
-  return rankSpellings(name, [...libraryWords, ...otherWords]);
-}
-
-/** Returns the spellings of `name` that have matches, the likeliest first. */
-async function findSpellings(database, name, { catalog, countMatches }) {
-  // The first letter is rarely wrong, and it narrows the vocabulary the most.
-  let candidates = await rankCandidates(
-    database,
-    name,
-    { prefix: name[0] },
-    catalog,
-  );
-  if (!(candidates[0]?.cost <= MAX_CORRECTION_COST)) {
-    const suffix = name.slice(-3);
-    candidates.push(
-      ...(await rankCandidates(database, name, { suffix }, catalog)),
-    );
-    candidates.sort(compareCosts);
-  }
-  candidates = candidates.slice(0, MAX_CANDIDATE_COUNT);
-  if (candidates.length > 1) {
-    const frequencies = await selectWordFrequencies(
-      database,
-      candidates.map(({ word }) => word),
-    );
-    candidates.sort(
-      (first, second) =>
-        compareCosts(first, second) ||
-        frequencies.get(second.word) - frequencies.get(first.word),
-    );
-  }
-  const spellings = [];
-  for (const candidate of candidates) {
-    const isNear =
-      spellings.length === 0 ||
-      candidate.cost <= spellings[0].cost + MAX_COST_SPREAD;
-    const stemLength = isDrugName(candidate.word)
-      ? Infinity
-      : Math.min(name.length, STEM_LENGTH);
-    const isOtherForm = spellings.some(({ word }) =>
-      candidate.word.startsWith(word.slice(0, stemLength)),
-    );
-    const matchCount =
-      isNear && !isOtherForm && spellings.length < MAX_SUGGESTION_COUNT
-        ? await countMatches(candidate.word)
-        : 0;
-    if (matchCount > 0) {
-      spellings.push({ ...candidate, matchCount });
-    }
-  }
-  return spellings;
 }
 
 const isKnownTerm = name => isDrugName(name) || getEquivalents(name).length > 0;
@@ -148,22 +64,21 @@ export async function suggestCommonSpellings(
   ) {
     return [];
   }
-  return (await findSpellings(database, name, context))
-    .filter(
-      spelling =>
-        spelling.cost <= MAX_CORRECTION_COST &&
-        spelling.matchCount >= matchCount * COMMON_SPELLING_FACTOR &&
-        !spelling.word.startsWith(name),
-    )
-    .slice(0, 1)
-    .map(spelling => spelling.word);
+  const commonSpellings = await filterAsync(
+    await findSpellings(database, name, context),
+    async ({ word, cost }) =>
+      cost <= MAX_CORRECTION_COST &&
+      !word.startsWith(name) &&
+      (await context.countMatches(word)) >= matchCount * COMMON_SPELLING_FACTOR,
+  );
+  return commonSpellings.slice(0, 1).map(spelling => spelling.word);
 }
 
 /**
  * Proposes other queries for one that has no match.
  *
  * @param {object} context
- * @param {import('./catalog').Catalog} context.catalog
+ * @param {import('./findMatches').Scope} context.scope
  * @param {(query: string) => Promise<number>} context.countMatches
  * @returns {Promise<{correctedQuery: string | null, suggestions: string[]}>}
  *   `correctedQuery` may be shown at once; a suggestion needs a tap.
@@ -206,7 +121,11 @@ export async function correctQuery(database, query, context) {
     const isSafe =
       suggestions[0] === queries[0] &&
       unknownWords.every((word, index) =>
-        isSafeCorrection(word.name, spellingLists[index], context.catalog),
+        isSafeCorrection(
+          word.name,
+          spellingLists[index],
+          context.scope.catalog,
+        ),
       );
     if (isSafe) {
       return {

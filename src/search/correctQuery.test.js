@@ -15,6 +15,7 @@ test.each([
   ['haemorrhage', 'hemorrhage'],
   ['febrile siezure', 'febrile seizure'],
   ['ventala', 'ventilation'],
+  ['acountab', 'accountability'],
   ['rourniquet', 'tourniquet'],
 ])('corrects %j to %j and says so', async (query, correctedQuery) => {
   expect(await searchText(correctedQuery, query)).toMatchObject({

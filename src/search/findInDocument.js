@@ -1,6 +1,6 @@
 import { selectMatchingPages, selectPageText } from './indexReader';
 import { createQueryMatchers } from './matching';
-import { searchWithFallback } from './searchLibrary';
+import { searchWithFallback } from './queryFallback';
 import { buildSnippet } from './snippets';
 
 /** @typedef {{page: number, firstIndex: number, lastIndex: number}} Hit */
@@ -16,15 +16,15 @@ import { buildSnippet } from './snippets';
  *   when the index holds no text of the file with this `sha256`.
  */
 export async function findInDocument(database, document, query, openedPage) {
-  const { parsedQuery, matches: pages } = await searchWithFallback(
+  const { parsedQuery, pages, matchCount } = await searchWithFallback(
     database,
     query,
-    async parsed => ({
-      parsedQuery: parsed,
-      matches: await selectMatchingPages(database, parsed, document),
-    }),
+    async parsed => {
+      const rows = await selectMatchingPages(database, parsed, document);
+      return { parsedQuery: parsed, pages: rows, matchCount: rows.length };
+    },
   );
-  if (pages.length === 0) {
+  if (matchCount === 0) {
     return {
       hits: [],
       isIndexed: (await selectPageText(database, document, 1)) !== null,

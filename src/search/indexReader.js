@@ -1,101 +1,43 @@
-import { buildAnyExpression, buildMatchExpression } from './matching';
+import { buildMatchExpression, buildSearchExpression } from './matching';
+import { LIST_VALUES, PAGE_SET_ID } from './schema';
 
-/** Entries sort by the sum of these, then by BM25. */
-export const TIER_SCORES = { title: 8, phrase: 2, literal: 1, listing: -16 };
+const FILE_PAGE_SET_ID =
+  '(SELECT id FROM page_sets WHERE record_id = ? AND sha256 = ?)';
 
-const MAX_SCORED_PAGE_COUNT = 300;
-
-const MATCHING_ENTRIES =
-  'entry_text JOIN entries ON entries.id = entry_text.rowid WHERE entry_text MATCH ?';
-const IS_MATCHED_BY =
-  '(entries.id IN (SELECT rowid FROM entry_text WHERE entry_text MATCH ?))';
-const LIST_VALUES = '(SELECT value FROM json_each(?))';
-
-function getSearchExpression(parsedQuery) {
-  const expression = buildMatchExpression(parsedQuery);
-  return parsedQuery.isTitleOnly ? `title : ${expression}` : expression;
-}
-
-/** Returns `{recordId, sha256, count}` for each record, and for each file's pages. */
-export function selectMatchCounts(database, parsedQuery) {
-  return database.execute(
-    `SELECT record_id AS recordId, sha256, count(*) AS count
-     FROM ${MATCHING_ENTRIES} GROUP BY record_id, sha256`,
-    [getSearchExpression(parsedQuery)],
+/** Returns `{id, recordId, sha256}` for each indexed file. */
+export async function selectPageSets(database) {
+  // One row crosses from SQLite to JavaScript much faster than many.
+  const [{ pageSets }] = await database.execute(
+    `SELECT json_group_array(json_object('id', id, 'recordId', record_id, 'sha256', sha256))
+       AS pageSets FROM page_sets`,
+    [],
   );
-}
-
-function selectEntriesByTier(
-  database,
-  expression,
-  tiers,
-  { isPage, recordIds, limit },
-) {
-  const tierSum = tiers
-    .map(([tierScore]) => `${tierScore} * ${IS_MATCHED_BY} + `)
-    .join('');
-  // A single letter has no tiers, and says too little to be worth scoring.
-  const score =
-    tiers.length > 0 ? `bm25(entry_text, 12, ${isPage ? 2 : 6}, 1), ` : '';
-  return database.execute(
-    `SELECT entries.id AS entryId, record_id AS recordId, page,
-       ${tierSum}${TIER_SCORES.listing} * is_listing AS tier
-     FROM ${MATCHING_ENTRIES}
-       AND page IS ${isPage ? 'NOT NULL' : 'NULL'} AND +record_id IN ${LIST_VALUES}
-     ORDER BY tier DESC, ${score}page LIMIT ?`,
-    [
-      ...tiers.map(([, tierExpression]) => tierExpression),
-      expression,
-      JSON.stringify(recordIds),
-      limit,
-    ],
-  );
+  return JSON.parse(pageSets);
 }
 
 /**
- * Returns `{entryId, recordId, page, tier}` for the best matches.
- *
- * @param {object} filter
- * @param {boolean} filter.isPage Selects PDF pages instead of records.
- * @param {string[]} filter.recordIds
- * @param {number} filter.matchCount How many entries of these records match.
- * @param {number} filter.limit
+ * Returns the ids of the matching records, and the number of matching pages in
+ * `pageSetIds` and in `otherModePageSetIds`.
  */
-export async function selectRankedEntries(database, parsedQuery, filter) {
-  const expression = getSearchExpression(parsedQuery);
-  if (filter.matchCount === 0) {
-    return [];
-  }
-  if (parsedQuery.isTitleOnly) {
-    return selectEntriesByTier(database, expression, [], filter);
-  }
-  // A record's tags and code count as its title. A page's subheadings do not.
-  const titleExpression = `${filter.isPage ? 'title' : '{title keywords}'} : ${expression}`;
-  const lowerTiers = [
-    [TIER_SCORES.literal, buildAnyExpression(parsedQuery.literals)],
-    ...(parsedQuery.conjunctions.length > 0
-      ? [[TIER_SCORES.phrase, buildAnyExpression(parsedQuery.phrases)]]
-      : []),
-  ];
-  // Scoring is the main cost. Titles outrank everything, so when they fill the
-  // list the other pages need no score.
-  if (filter.isPage && filter.matchCount > MAX_SCORED_PAGE_COUNT) {
-    const entries = await selectEntriesByTier(
-      database,
-      titleExpression,
-      lowerTiers,
-      filter,
-    );
-    if (entries[filter.limit - 1]?.tier >= 0) {
-      return entries;
-    }
-  }
-  return selectEntriesByTier(
-    database,
-    expression,
-    [[TIER_SCORES.title, titleExpression], ...lowerTiers],
-    filter,
+export async function selectMatches(
+  database,
+  parsedQuery,
+  { pageSetIds, otherModePageSetIds },
+) {
+  // GROUP BY would sort every match, which costs more than finding them.
+  const [row] = await database.execute(
+    `SELECT json_group_array((SELECT record_id FROM entries WHERE id = entry_text.rowid))
+         FILTER (WHERE ${PAGE_SET_ID} = 0) AS recordIds,
+       count(*) FILTER (WHERE ${PAGE_SET_ID} IN ${LIST_VALUES}) AS pageCount,
+       count(*) FILTER (WHERE ${PAGE_SET_ID} IN ${LIST_VALUES}) AS otherModePageCount
+     FROM entry_text WHERE entry_text MATCH ?`,
+    [
+      JSON.stringify(pageSetIds),
+      JSON.stringify(otherModePageSetIds),
+      buildSearchExpression(parsedQuery),
+    ],
   );
+  return { ...row, recordIds: JSON.parse(row.recordIds) };
 }
 
 /** Returns a map from entry id to `{terms, text}`: its normalized and original text. */
@@ -110,8 +52,8 @@ export async function selectEntryTexts(database, entryIds) {
 /** Returns `{page, terms}` for the matching pages of one file, in page order. */
 export function selectMatchingPages(database, parsedQuery, { id, sha256 }) {
   return database.execute(
-    `SELECT page, body AS terms FROM ${MATCHING_ENTRIES}
-       AND +record_id = ? AND sha256 = ? ORDER BY page`,
+    `SELECT page, body AS terms FROM entry_text JOIN entries ON id = entry_text.rowid
+     WHERE entry_text MATCH ? AND ${PAGE_SET_ID} = ${FILE_PAGE_SET_ID} ORDER BY page`,
     [`body : ${buildMatchExpression(parsedQuery)}`, id, sha256],
   );
 }
@@ -120,7 +62,8 @@ export function selectMatchingPages(database, parsedQuery, { id, sha256 }) {
 export async function selectPageText(database, { id, sha256 }, page) {
   const rows = await database.execute(
     `SELECT text FROM entry_text WHERE rowid =
-       (SELECT id FROM entries WHERE record_id = ? AND page = ? AND sha256 = ?)`,
+       (SELECT entries.id FROM entries JOIN page_sets USING (record_id)
+        WHERE record_id = ? AND page = ? AND sha256 = ?)`,
     [id, page, sha256],
   );
   return rows[0]?.text ?? null;

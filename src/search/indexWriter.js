@@ -1,11 +1,14 @@
+import {
+  buildEntryUpsert,
+  buildPageSetReplacement,
+  buildRecordDeletion,
+} from './indexStatements';
 import { generatePageEntries } from './pageEntries';
 import {
   buildContentEntry,
   buildDocumentEntry,
   buildHospitalEntry,
 } from './recordEntries';
-import { normalizeText } from './tokenize';
-import { VOCABULARY_WORD_PATTERN } from './vocabulary';
 
 // Indexing returns to the event loop after this much text, about three pages.
 const BATCH_CHARACTER_COUNT = 8000;
@@ -14,67 +17,6 @@ const ENTRY_OVERHEAD_CHARACTER_COUNT = 200;
 
 function yieldToEventLoop() {
   return new Promise(resolve => setTimeout(resolve, 0));
-}
-
-function buildEntryDeletion(condition, parameters) {
-  return [
-    [
-      `DELETE FROM entry_text WHERE rowid IN (SELECT id FROM entries WHERE ${condition})`,
-      parameters,
-    ],
-    [`DELETE FROM entries WHERE ${condition}`, parameters],
-  ];
-}
-
-function buildPageSetDeletion(recordId) {
-  return [
-    ...buildEntryDeletion('record_id = ? AND page IS NOT NULL', [recordId]),
-    ['DELETE FROM page_sets WHERE record_id = ?', [recordId]],
-  ];
-}
-
-function buildRecordDeletion(recordIds) {
-  const condition = 'record_id IN (SELECT value FROM json_each(?))';
-  const parameters = [JSON.stringify(recordIds)];
-  return [
-    ...buildEntryDeletion(condition, parameters),
-    [`DELETE FROM page_sets WHERE ${condition}`, parameters],
-  ];
-}
-
-function buildEntryUpsert(entry, knownTerms) {
-  const { recordId, sha256 = null, page = null, text } = entry;
-  const columns = [entry.title, entry.keywords, text].map(normalizeText);
-  const newTerms = [];
-  for (const term of columns.join(' ').split(' ')) {
-    if (!knownTerms.has(term)) {
-      knownTerms.add(term);
-      newTerms.push(term);
-    }
-  }
-  return [
-    ...(page === null
-      ? buildEntryDeletion('record_id = ? AND page IS NULL', [recordId])
-      : []),
-    [
-      'INSERT INTO entries (record_id, sha256, page, is_listing) VALUES (?, ?, ?, ?)',
-      [recordId, sha256, page, entry.isListing ? 1 : 0],
-    ],
-    [
-      `INSERT INTO entry_text (rowid, title, keywords, body, text)
-       VALUES ((SELECT max(id) FROM entries), ?, ?, ?, ?)`,
-      // SQLite drivers end a string at NUL.
-      [...columns, text.replace(/\0/g, ' ')],
-    ],
-    [
-      'INSERT OR IGNORE INTO vocabulary SELECT value FROM json_each(?)',
-      [
-        JSON.stringify(
-          newTerms.filter(term => VOCABULARY_WORD_PATTERN.test(term)),
-        ),
-      ],
-    ],
-  ];
 }
 
 function getPageSetFingerprint({ sha256, pageTexts }) {
@@ -182,13 +124,13 @@ export async function writeChanges(database, changes) {
     await addEntry(buildDocumentEntry(document));
   }
   for (const document of changedDocuments) {
-    statements.push(...buildPageSetDeletion(document.id));
+    statements.push(...buildPageSetReplacement(document));
     for (const entry of generatePageEntries(document)) {
       await addEntry(entry);
     }
     statements.push([
-      'INSERT INTO page_sets (record_id, fingerprint) VALUES (?, ?)',
-      [document.id, getPageSetFingerprint(document)],
+      'UPDATE page_sets SET fingerprint = ? WHERE record_id = ?',
+      [getPageSetFingerprint(document), document.id],
     ]);
   }
   if (changedDocuments.length > 0) {

@@ -20,17 +20,33 @@ function toFtsPhrase(pattern) {
     .join(' + ');
 }
 
+/** True when the prefix pattern `other` matches everything that `pattern` does. */
+const isCoveredBy = (pattern, other) =>
+  other !== pattern &&
+  other.endsWith('*') &&
+  pattern.startsWith(other.slice(0, -1));
+
 /** Returns an FTS5 expression that matches any of `patterns`. */
 export function buildAnyExpression(patterns) {
-  return `(${patterns.map(toFtsPhrase).join(' OR ')})`;
+  // FTS5 reads the index once for each pattern, and BM25 reads it again.
+  const distinctPatterns = patterns.filter(
+    pattern => !patterns.some(other => isCoveredBy(pattern, other)),
+  );
+  return `(${distinctPatterns.map(toFtsPhrase).join(' OR ')})`;
 }
 
 /** @param {import('./parseQuery').ParsedQuery} parsedQuery */
-export function buildMatchExpression({ phrases, conjunctions }) {
+export function buildMatchExpression({ conjunctions }) {
   const alternatives = conjunctions.map(
     concepts => `(${concepts.map(buildAnyExpression).join(' AND ')})`,
   );
-  return `(${[buildAnyExpression(phrases), ...alternatives].join(' OR ')})`;
+  return `(${alternatives.join(' OR ')})`;
+}
+
+/** As `buildMatchExpression`, over the columns that a library search reads. */
+export function buildSearchExpression(parsedQuery) {
+  const expression = buildMatchExpression(parsedQuery);
+  return parsedQuery.isTitleOnly ? `title : ${expression}` : expression;
 }
 
 /**
@@ -39,16 +55,18 @@ export function buildMatchExpression({ phrases, conjunctions }) {
  *   Returns the term indexes of each match, in order and without overlaps.
  */
 
-/** @returns {Matcher} */
-export function createMatcher(patterns) {
-  const source = [...patterns]
+function compilePatterns(patterns) {
+  const source = [...new Set(patterns)]
     .sort((first, second) => second.length - first.length)
     .map(toRegExpSource)
     .join('|');
-  const expression = new RegExp(
-    ` ~?(?:${source})(?:${FRAGMENT_PAIR})?(?= )`,
-    'g',
-  );
+  return new RegExp(` ~?(?:${source})(?:${FRAGMENT_PAIR})?(?= )`, 'g');
+}
+
+/** @returns {Matcher} */
+function createMatcher(patterns) {
+  // Most matchers of a keystroke are never called, so they compile on first use.
+  let expression = null;
 
   return (normalizedText, maxCount = Infinity) => {
     const text = ` ${normalizedText} `;
@@ -60,6 +78,7 @@ export function createMatcher(patterns) {
       scannedOffset = offset;
       return termIndex;
     };
+    expression ??= compilePatterns(patterns);
     expression.lastIndex = 0;
     while (matches.length < maxCount) {
       const match = expression.exec(text);
@@ -81,16 +100,15 @@ export function createMatcher(patterns) {
  *   isMatch: (normalizedText: string) => boolean}}
  */
 export function createQueryMatchers({ literals, phrases, conjunctions }) {
-  const matchPhrases = createMatcher(phrases);
   const conjunctionMatchers = conjunctions.map(concepts =>
     concepts.map(createMatcher),
   );
   return {
     matchLiterals: createMatcher(literals),
-    matchPhrases,
+    matchPhrases: createMatcher(phrases),
     matchWords: createMatcher([...phrases, ...conjunctions.flat(2)]),
     isMatch: text =>
-      [[matchPhrases], ...conjunctionMatchers].some(matchers =>
+      conjunctionMatchers.some(matchers =>
         matchers.every(matchConcept => matchConcept(text, 1).length > 0),
       ),
   };

@@ -85,7 +85,7 @@ function groupOutlineTitles(outline) {
  *
  * @returns {Generator<import('./recordEntries').Entry>}
  */
-export function* generatePageEntries({ id, sha256, pageTexts, outline }) {
+export function* generatePageEntries({ id, pageTexts, outline }) {
   const outlineTitles = groupOutlineTitles(outline);
   const boilerplatePageCount = Math.max(
     MIN_BOILERPLATE_PAGE_COUNT,
@@ -120,7 +120,6 @@ export function* generatePageEntries({ id, sha256, pageTexts, outline }) {
     previousKeys = keys;
     yield {
       recordId: id,
-      sha256,
       page: pageIndex + 1,
       isListing,
       title: [...(outlineTitles.get(pageIndex + 1) ?? []), ...titleLines].join(

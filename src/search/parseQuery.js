@@ -17,8 +17,9 @@ import {
  * @typedef {object} ParsedQuery
  * @property {string[]} literals The whole query as typed, in whole words.
  * @property {string[]} phrases The whole query, with prefixes and equivalents.
- * @property {string[][][]} conjunctions Ways to match scattered words. Each is
- *   a list of required concepts, and a concept is a list of alternative patterns.
+ * @property {string[][][]} conjunctions Every way to match, `phrases` included.
+ *   Each is a list of required concepts, and a concept is a list of alternative patterns.
+ * @property {boolean} hasSeveralWords
  */
 
 const MAX_PHRASE_COUNT = 16;
@@ -160,23 +161,27 @@ export function parseQuery(
     `${literal}s`,
   ]);
   if (words.length === 1) {
+    const [phrases] = getRequiredConcepts(words);
     return {
       literals,
-      phrases: getRequiredConcepts(words)[0],
-      conjunctions: [],
+      phrases,
+      conjunctions: [[phrases]],
+      hasSeveralWords: false,
     };
   }
   const concepts = mergeKnownPhrases(words);
-  const readings = [words];
-  if (concepts.length > 1 && concepts.length < words.length) {
-    readings.push(concepts);
-  }
+  const readings = concepts.length < words.length ? [words, concepts] : [words];
+  const joinedPhrases = getJoinedPhrases(names);
   return {
     literals,
     phrases: removeDuplicates([
       ...combinePatterns(concepts.map(concept => concept.patterns)),
-      ...getJoinedPhrases(names),
+      ...joinedPhrases,
     ]),
-    conjunctions: readings.map(getRequiredConcepts),
+    conjunctions: [
+      ...readings.map(getRequiredConcepts),
+      ...joinedPhrases.map(phrase => [[phrase]]),
+    ],
+    hasSeveralWords: true,
   };
 }

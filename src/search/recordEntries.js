@@ -8,7 +8,6 @@ import { BLOCK_SEPARATOR } from './snippets';
  * @property {string} title
  * @property {string} keywords Tags and codes, ranked with the title.
  * @property {string} text The source of snippets.
- * @property {string} [sha256] The file that a page belongs to.
  * @property {number} [page]
  * @property {boolean} [isListing] True for a table of contents, an index or a glossary.
  */

@@ -1,22 +1,8 @@
-import {
-  selectEntryTexts,
-  selectRankedEntries,
-  TIER_SCORES,
-} from './indexReader';
-import { buildSnippet, highlightMatches } from './snippets';
-import { normalizeText } from './tokenize';
+import { selectRankedEntries, TIER_SCORES } from './ranking';
+import { buildResult } from './resultRow';
+import { loadEntryTexts } from './searchCache';
 
-/**
- * @typedef {import('./snippets').Segment} Segment
- *
- * @typedef {object} Result
- * @property {object} record The cached record or the tool.
- * @property {number | null} page
- * @property {Segment[]} title
- * @property {Segment[]} snippet
- *
- * @typedef {{type: string, count: number, results: Result[]}} ResultGroup
- */
+/** @typedef {{type: string, count: number, results: import('./resultRow').Result[]}} ResultGroup */
 
 const GROUP_ORDER = [
   'protocol',
@@ -69,83 +55,34 @@ function groupRecordEntries(entries, catalog, limits) {
   ];
 }
 
-function buildStoredSnippet({ terms, text }, matchers) {
-  const [match] = [
-    matchers.matchLiterals,
-    matchers.matchPhrases,
-    matchers.matchWords,
-  ].reduce(
-    (matches, matcher) => (matches.length > 0 ? matches : matcher(terms, 1)),
-    [],
-  );
-  return buildSnippet(text, match, matchers.matchWords);
-}
-
-/** Returns the first code or tag that matches, since the body may not explain the result. */
-function buildKeywordSegments(record, matchers) {
-  return [record.body?.referenceCode, ...(record.tags ?? [])]
-    .filter(Boolean)
-    .map(keyword => highlightMatches(keyword, matchers.matchWords))
-    .find(segments => segments.some(segment => segment.isMatch));
-}
-
-function buildResult(entry, storedText, { catalog, matchers }) {
-  const record = catalog.records.get(entry.recordId).source;
-  const title = record.title || record.name || record.fileName;
-  const isTitleTyped =
-    matchers.matchLiterals(normalizeText(title), 1).length > 0;
-  const keywords =
-    (!isTitleTyped && buildKeywordSegments(record, matchers)) || [];
-  const body = storedText
-    ? buildStoredSnippet(storedText, matchers)
-    : highlightMatches(entry.text ?? '', matchers.matchWords);
-  const separator =
-    keywords.length > 0 && body.length > 0
-      ? [{ text: ' | ', isMatch: false }]
-      : [];
-  return {
-    record,
-    page: entry.page ?? null,
-    title: entry.page
-      ? [{ text: title, isMatch: false }]
-      : highlightMatches(title, matchers.matchWords),
-    snippet: [...keywords, ...separator, ...body],
-  };
-}
-
 /**
  * Ranks the matches of the current mode and builds the rows that are shown.
  *
+ * @param {import('./findMatches').Matches} matches
  * @returns {Promise<ResultGroup[]>}
  */
 export async function buildResultGroups(
   database,
-  found,
-  { catalog, limits, isInMode },
+  matches,
+  { cache, scope, limits },
 ) {
-  const { parsedQuery, matchers } = found;
-  const matches = found.matches.filter(match => isInMode(match.record));
-  const pageMatches = matches.filter(match => match.sha256);
-  const pageCount = pageMatches.reduce((sum, match) => sum + match.count, 0);
-  const recordMatches = matches.filter(
-    match => !match.sha256 && !match.toolEntry,
-  );
+  const { parsedQuery, matchers, recordIds, pageCount } = matches;
+  const { catalog, isInMode, pageSetIds } = scope;
   const recordEntries = await selectRankedEntries(database, parsedQuery, {
     isPage: false,
-    recordIds: recordMatches.map(match => match.recordId),
-    matchCount: recordMatches.length,
-    limit: recordMatches.length,
+    ids: recordIds,
+    matchCount: recordIds.length,
+    limit: recordIds.length,
   });
   const pageEntries = await selectRankedEntries(database, parsedQuery, {
     isPage: true,
-    recordIds: pageMatches.map(match => match.recordId),
+    ids: pageSetIds,
     matchCount: pageCount,
     limit: limits.page ?? DEFAULT_PAGE_LIMIT,
   });
-  const toolEntries = matches
-    .filter(match => match.toolEntry)
-    .map(({ recordId, toolEntry }) => ({
-      recordId,
+  const toolEntries = matches.toolEntries
+    .map(toolEntry => ({
+      recordId: toolEntry.tool.id,
       tier: matchers.isMatch(toolEntry.titleTerms) ? TIER_SCORES.title : 0,
       text: toolEntry.tool.subtitle,
     }))
@@ -162,8 +99,9 @@ export async function buildResultGroups(
   if (pageEntries.length > 0) {
     groups.push({ type: 'page', count: pageCount, entries: pageEntries });
   }
-  const storedTexts = await selectEntryTexts(
+  const storedTexts = await loadEntryTexts(
     database,
+    cache,
     groups.flatMap(group =>
       group.entries.flatMap(entry => entry.entryId ?? []),
     ),

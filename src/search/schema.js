@@ -1,5 +1,16 @@
 /** Increment when the tables or the normalization change; the index is then rebuilt. */
-const FORMAT_VERSION = 6;
+const FORMAT_VERSION = 7;
+
+// The id of a page entry is `pageSetId << 32 | isListing << 16 | page`, and that
+// of a record entry is below 1 << 32. So a query can filter and count thousands
+// of matches by rowid, without reading a row for each.
+export const PAGE_SET_SHIFT = 32;
+export const LISTING_FLAG = 0x10000;
+export const FIRST_PAGE_ENTRY_ID = 2 ** PAGE_SET_SHIFT;
+export const PAGE_SET_ID = `(entry_text.rowid >> ${PAGE_SET_SHIFT})`;
+
+/** The values of a parameter that is a JSON array. */
+export const LIST_VALUES = '(SELECT value FROM json_each(?))';
 
 // An entry is one record (`page` is null) or one PDF page. `entry_text` shares
 // its rowid, and holds normalized terms beside the original `text`. The ascii
@@ -8,17 +19,22 @@ const SCHEMA_STATEMENTS = [
   `CREATE TABLE entries (
     id INTEGER PRIMARY KEY,
     record_id TEXT NOT NULL,
-    sha256 TEXT,
-    page INTEGER,
-    is_listing INTEGER NOT NULL
+    page INTEGER
   )`,
   'CREATE INDEX entries_by_record ON entries (record_id, page)',
   `CREATE VIRTUAL TABLE entry_text USING fts5(
     title, keywords, body, text UNINDEXED,
-    tokenize = "ascii tokenchars '.'", prefix = '1 2 3'
+    tokenize = "ascii tokenchars '.'", prefix = '1 2 3 4'
   )`,
   'CREATE TABLE vocabulary (term TEXT PRIMARY KEY) WITHOUT ROWID',
-  'CREATE TABLE page_sets (record_id TEXT PRIMARY KEY, fingerprint TEXT NOT NULL)',
+  // The pages of one file. `fingerprint` is null until all are written. An id is
+  // never reused, because a search in progress may still hold it.
+  `CREATE TABLE page_sets (
+    id INTEGER PRIMARY KEY AUTOINCREMENT,
+    record_id TEXT NOT NULL UNIQUE,
+    sha256 TEXT,
+    fingerprint TEXT
+  )`,
   'CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT)',
   `PRAGMA user_version = ${FORMAT_VERSION}`,
 ];

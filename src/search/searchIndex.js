@@ -1,6 +1,7 @@
 import { findInDocument, getHitContext } from './findInDocument';
 import { writeChanges } from './indexWriter';
 import { ensureSchema, isCorruptionError } from './schema';
+import { createSearchCache } from './searchCache';
 import { searchLibrary } from './searchLibrary';
 
 /**
@@ -12,10 +13,17 @@ export function createSearchIndex(searchDatabase) {
   let generation = 0;
   let schemaPromise = null;
   let resetPromise = Promise.resolve();
+  let cache = createSearchCache();
+
+  /** A search in progress keeps the old cache, so it cannot fill the new one. */
+  function clearCache() {
+    cache = createSearchCache();
+  }
 
   /** Deletes the index. An operation in progress rejects and writes nothing more. */
   function reset() {
     generation += 1;
+    clearCache();
     schemaPromise = null;
     const deletion = resetPromise.then(() => searchDatabase.reset());
     resetPromise = deletion.catch(() => {});
@@ -34,7 +42,8 @@ export function createSearchIndex(searchDatabase) {
       };
     const database = {
       execute: guardMethod('execute'),
-      executeBatch: guardMethod('executeBatch'),
+      executeBatch: statements =>
+        guardMethod('executeBatch')(statements).finally(clearCache),
       reset: guardMethod('reset'),
     };
     try {
@@ -98,7 +107,9 @@ export function createSearchIndex(searchDatabase) {
     applyChanges,
     getCursor,
     reset,
-    search: bindQuery(searchLibrary),
+    search: bindQuery((database, query, options) =>
+      searchLibrary(database, cache, query, options),
+    ),
     findInDocument: bindQuery(findInDocument),
     getHitContext: bindQuery(getHitContext),
   };

@@ -2,6 +2,7 @@ import { distance } from 'fastest-levenshtein';
 
 const MIN_WORD_LENGTH = 4;
 const MIN_SOUND_LENGTH = 6;
+const MIN_OMISSION_LENGTH = 6;
 const UNFINISHED_WORD_COST = 0.4;
 const FIRST_LETTER_COST = 0.4;
 const SOUND_COST = 0.9;
@@ -40,6 +41,15 @@ function countEdits(word, candidate) {
     : editCount;
 }
 
+/** The edits from an unfinished `word` to the start of `candidate`. */
+function countPrefixEdits(word, candidate) {
+  const editCount = countEdits(word, candidate.slice(0, word.length));
+  // An omitted letter shifts the rest, which looks like two edits at equal lengths.
+  return editCount === 2 && word.length >= MIN_OMISSION_LENGTH
+    ? Math.min(editCount, countEdits(word, candidate.slice(0, word.length + 1)))
+    : editCount;
+}
+
 export function getMaxEditCount(word) {
   if (word.length <= 5) {
     return 1;
@@ -61,7 +71,7 @@ function getCost(word, soundKey, candidate) {
     costs.push(SOUND_COST + editCount / 8);
   }
   if (extraLength > 0 && editCount > 1) {
-    const prefixEditCount = countEdits(word, candidate.slice(0, word.length));
+    const prefixEditCount = countPrefixEdits(word, candidate);
     if (prefixEditCount <= (word.length > 7 ? 2 : 1)) {
       costs.push(prefixEditCount + UNFINISHED_WORD_COST);
     }

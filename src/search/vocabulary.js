@@ -2,8 +2,11 @@
  * Reads the words of the library. The table keeps the words of deleted records,
  * so a word from it may have no match.
  */
+import { LIST_VALUES, PAGE_SET_ID } from './schema';
 
 export const VOCABULARY_WORD_PATTERN = /^[a-z]{3,30}$/;
+
+const HAS_WORD = `entry_text MATCH '"' || word.value || '"'`;
 
 async function selectWords(database, condition, parameters) {
   // One row crosses from SQLite to JavaScript much faster than many.
@@ -18,37 +21,41 @@ async function selectWords(database, condition, parameters) {
 export async function selectKnownWords(database, words) {
   return words.length === 0
     ? []
-    : selectWords(database, 'term IN (SELECT value FROM json_each(?))', [
-        JSON.stringify(words),
-      ]);
+    : selectWords(database, `term IN ${LIST_VALUES}`, [JSON.stringify(words)]);
 }
 
 /**
- * Returns the words that match `globPattern` and lack at
- * most `maxMissingCount` of the letters of `word`.
+ * Returns the words that match one of `globPatterns` and lack at most
+ * `maxMissingCount` of the letters of `word`.
  */
 export function selectSimilarWords(
   database,
   word,
-  globPattern,
+  globPatterns,
   maxMissingCount,
 ) {
   const letters = [...new Set(word)];
+  const isMatch = globPatterns.map(() => 'term GLOB ?').join(' OR ');
   const missingCount = letters.map(() => '(instr(term, ?) = 0)').join(' + ');
   return selectWords(
     database,
-    `term GLOB ? AND length(term) >= ? AND ${missingCount} <= ?`,
-    [globPattern, word.length - 2, ...letters, maxMissingCount],
+    `(${isMatch}) AND length(term) >= ? AND ${missingCount} <= ?`,
+    [...globPatterns, word.length - 2, ...letters, maxMissingCount],
   );
 }
 
-/** Returns a map from each of `words` to the number of entries that contain it. */
-export async function selectWordFrequencies(database, words) {
+/**
+ * Returns a map from each of `words` to `{entryCount, isInPageSets}`: how many
+ * entries contain it, and whether a page of `pageSetIds` does.
+ */
+export async function selectWordUsage(database, words, pageSetIds) {
   const rows = await database.execute(
-    `SELECT value AS word,
-       (SELECT count(*) FROM entry_text WHERE entry_text MATCH '"' || value || '"') AS count
-     FROM json_each(?)`,
-    [JSON.stringify(words)],
+    `SELECT word.value AS word,
+       (SELECT count(*) FROM entry_text WHERE ${HAS_WORD}) AS entryCount,
+       EXISTS (SELECT 1 FROM entry_text
+         WHERE ${HAS_WORD} AND ${PAGE_SET_ID} IN ${LIST_VALUES}) AS isInPageSets
+     FROM json_each(?) AS word`,
+    [JSON.stringify(pageSetIds), JSON.stringify(words)],
   );
-  return new Map(rows.map(row => [row.word, row.count]));
+  return new Map(rows.map(row => [row.word, row]));
 }
