@@ -1,4 +1,4 @@
-import { getEquivalents, isDrugName } from './dictionary';
+import { getEquivalents, isDrugName, isDrugNamePrefix } from './dictionary';
 import { isSingleLetter, isStopWord, splitWords } from './queryWords';
 import { isCorrectable, MAX_CORRECTION_COST } from './spelling';
 import { findSpellings, MAX_SUGGESTION_COUNT } from './spellingCandidates';
@@ -24,13 +24,18 @@ function replaceWords(query, words, replacements) {
 
 const isKnownTerm = name => isDrugName(name) || getEquivalents(name).length > 0;
 
-/** A drug is never replaced and never a replacement; nor is a known term replaced. */
-function isSafeCorrection(name, [spelling], catalog) {
+/**
+ * A drug is never replaced and never a replacement; nor is a known term replaced.
+ * A word that starts a drug name, or is as near to one, may be that drug.
+ */
+function isSafeCorrection(name, spellings, catalog) {
+  const [{ cost: bestCost }] = spellings;
+  const isDrug = word => isDrugName(word) || catalog.medicationTerms.has(word);
   return (
-    spelling.cost <= MAX_CORRECTION_COST &&
+    bestCost <= MAX_CORRECTION_COST &&
     !isKnownTerm(name) &&
-    !isDrugName(spelling.word) &&
-    !catalog.medicationTerms.has(spelling.word)
+    !isDrugNamePrefix(name) &&
+    !spellings.some(({ word, cost }) => cost === bestCost && isDrug(word))
   );
 }
 

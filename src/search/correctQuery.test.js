@@ -31,6 +31,8 @@ test.each([
   ['clonidine', 'klonopin'],
   ['sodium nitrite', 'sodium nitrate'],
   ['zofrn', 'zofran'],
+  ['hydral', 'hydration'],
+  ['valum', 'value, value and valium'],
   ['hypokalemia', 'hyperkalemia'],
 ])(
   'never shows %j results from a library that has only %j',

@@ -64,3 +64,7 @@ export function completePhrase(text) {
 export function isDrugName(term) {
   return drugNames.includes(term) || DRUG_STEM_PATTERN.test(term);
 }
+
+export function isDrugNamePrefix(term) {
+  return drugNames.some(name => name.startsWith(term));
+}

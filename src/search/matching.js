@@ -65,10 +65,18 @@ function compilePatterns(patterns) {
 
 /** @returns {Matcher} */
 function createMatcher(patterns) {
-  // Most matchers of a keystroke are never called, so they compile on first use.
+  // Compiling costs more than matching, and most texts lack the terms altogether.
   let expression = null;
+  let termLists = null;
 
   return (normalizedText, maxCount = Infinity) => {
+    termLists ??= patterns.map(pattern =>
+      pattern.replace(/\*/g, '').split(' '),
+    );
+    const hasTerm = term => normalizedText.includes(term);
+    if (!termLists.some(terms => terms.every(hasTerm))) {
+      return [];
+    }
     const text = ` ${normalizedText} `;
     const matches = [];
     let scannedOffset = 0;

@@ -24,6 +24,10 @@ import {
 
 const MAX_PHRASE_COUNT = 16;
 const MAX_NAME_WORD_COUNT = 6;
+const NUMBER_WORDS =
+  'zero one two three four five six seven eight nine ten eleven twelve'.split(
+    ' ',
+  );
 
 const removeDuplicates = values => [...new Set(values)];
 
@@ -121,6 +125,14 @@ function getJoinedPhrases(names) {
     );
 }
 
+/** `twelve lead` also finds `12 lead`. Only as a phrase, since most pages have numerals. */
+function getNumeralPhrases(names) {
+  const terms = names.map(name =>
+    NUMBER_WORDS.includes(name) ? NUMBER_WORDS.indexOf(name) : name,
+  );
+  return terms.some(Number.isInteger) ? [terms.join(' ')] : [];
+}
+
 /**
  * @param {string} query
  * @param {object} options
@@ -171,16 +183,19 @@ export function parseQuery(
   }
   const concepts = mergeKnownPhrases(words);
   const readings = concepts.length < words.length ? [words, concepts] : [words];
-  const joinedPhrases = getJoinedPhrases(names);
+  const respelledPhrases = [
+    ...getJoinedPhrases(names),
+    ...getNumeralPhrases(names),
+  ];
   return {
     literals,
     phrases: removeDuplicates([
       ...combinePatterns(concepts.map(concept => concept.patterns)),
-      ...joinedPhrases,
+      ...respelledPhrases,
     ]),
     conjunctions: [
       ...readings.map(getRequiredConcepts),
-      ...joinedPhrases.map(phrase => [[phrase]]),
+      ...respelledPhrases.map(phrase => [[phrase]]),
     ],
     hasSeveralWords: true,
   };

@@ -6,7 +6,7 @@ export const MAX_QUERY_LENGTH = 100;
 const MAX_TERM_COUNT = 12;
 const MIN_EQUIVALENT_PREFIX_LENGTH = 5;
 const STOP_WORDS = new Set(
-  'an and at by do for from how in is of on or the to what when with'.split(
+  'an and at by do does for from how in is much of on or should the to what when with'.split(
     ' ',
   ),
 );
@@ -63,6 +63,14 @@ function getStemPatterns(name) {
     : [];
 }
 
+/** `hypoglycemic` also finds `hypoglycemia`, and the reverse. */
+function getConditionForms(name) {
+  const [, stem, lastLetter] = /^([a-z]{5,}i)([ac])$/.exec(name) ?? [];
+  return stem && !isDrugName(name)
+    ? [stem + (lastLetter === 'a' ? 'c' : 'a')]
+    : [];
+}
+
 /** The last word may be unfinished, even at one letter when words precede it. */
 export function getMinPrefixLength(names, index) {
   if (index < names.length - 1) {
@@ -84,6 +92,7 @@ export function getTypedPatterns(name, minPrefixLength, isAbbreviationPrefix) {
     isPrefix ? `${name}*` : name,
     ...(singular === name ? [] : [singular]),
     ...getStemPatterns(singular),
+    ...getConditionForms(name),
     ...(/[^aeiou]y$/.test(name) ? [name.replace(/y$/, 'ies')] : []),
     ...(/^[a-z]+ [a-z]+$/.test(name) ? [name.replace(' ', '')] : []),
   ];

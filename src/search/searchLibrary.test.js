@@ -33,6 +33,9 @@ describe('PDF text', () => {
     ['suction the airway', 'suctioning'],
     ['assist ventilation', 'ventilate'],
     ['head injuries', 'injury'],
+    ['treat hypoglycemia', 'hypoglycemic'],
+    ['obtain a 12-lead', 'twelve lead'],
+    ['naloxone 2 mg', 'how much naloxone'],
     ['give .5 mg', '0.5 mg'],
     ['sodium bicarbonate', 'sod bicarb'],
     ['pediatric fever', 'fever in the pediatric'],
@@ -46,6 +49,7 @@ describe('PDF text', () => {
     ['give D50', 'D5'],
     ['class A foam on side B', 'class b foam'],
     ['10³ cells', '103'],
+    ['12 minutes, lead medic', 'twelve lead'],
     ['norepinephrine drip', 'epinephrine'],
   ])('does not find %j by %j', async (text, query) => {
     expect(await listMatchingPages([text], query)).toEqual([]);
