@@ -114,3 +114,13 @@ def test_exports_no_door_codes(admin: Account) -> None:
     create_hospital(admin, doorCodes=DOOR_CODES)
 
     assert admin.get("/exports/hospitals").text.splitlines()[1] == "Mercy General,,,,,,"
+
+
+def test_the_preview_names_the_fields_that_change(admin: Account) -> None:
+    import_sheet(admin, "Name,Notes\nMercy,North door")
+
+    preview = read_json(
+        post_import(admin, "hospitals", "Name,Notes\nMercy,South door", dry_run=True)
+    )
+
+    assert [record["detail"] for record in preview["records"]] == ["Changes: Notes"]

@@ -53,12 +53,13 @@ async def import_hospitals(
     if is_dry_run:
         await release_connection(session)
     plan = await run_in_threadpool(_plan_import, library, readers)
-    if not is_dry_run and not any(reader.errors for reader in readers):
-        await _write_hospitals(session, admin, plan)
-    return [
-        ImportRecord(action=entry.action, title=entry.fields.name, detail=entry.fields.address_text)
+    records = [
+        ImportRecord(action=entry.action, title=entry.fields.name, detail=_describe_entry(entry))
         for entry in plan
     ]
+    if not is_dry_run and not any(reader.errors for reader in readers):
+        await _write_hospitals(session, admin, plan)
+    return records
 
 
 async def list_hospital_rows(session: AsyncSession, admin: Member) -> list[list[object]]:
@@ -71,6 +72,18 @@ async def list_hospital_rows(session: AsyncSession, admin: Member) -> list[list[
         }
         rows.append([values[field.key] for field in EXPORTED_FIELDS])
     return rows
+
+
+def _describe_entry(entry: PlannedHospital) -> str:
+    """Return the address and, for an update, the labels of the fields that change."""
+    if entry.action != "update":
+        return entry.fields.address_text
+    current = HospitalFields.model_validate(entry.stored).model_dump()
+    planned = entry.fields.model_dump()
+    changed_labels = [
+        field.label for field in EXPORTED_FIELDS if current[field.key] != planned[field.key]
+    ]
+    return f"{entry.fields.address_text}\nChanges: {', '.join(changed_labels)}".strip()
 
 
 def _plan_import(
