@@ -154,9 +154,21 @@ def test_a_change_that_links_a_deleted_dose_is_held(admin, run_job, medication, 
 
 
 def test_a_save_can_supersede_the_pending_change(admin, scheduled):
-    saved = update_item(admin, scheduled, discardsPendingChange=True)
+    saved = update_item(admin, scheduled, replacesSavedAt=scheduled["pendingChange"]["savedAt"])
 
     assert (saved["pendingChange"], get_notification_titles(admin)) == (None, [])
+
+
+def test_a_save_holds_a_pending_change_that_its_author_has_not_seen(admin, scheduled):
+    saved = update_item(admin, scheduled, replacesSavedAt="2020-01-01T00:00:00.000Z")
+
+    assert saved["pendingChange"]["status"] == "held"
+
+
+def test_a_discard_refuses_an_unseen_pending_change(admin, scheduled):
+    path = f"/content/{scheduled['id']}/pending-change?savedAt=2020-01-01T00:00:00.000Z"
+
+    assert admin.delete(path).status_code == 409
 
 
 def test_a_discard_reaches_admins(admin, scheduled):

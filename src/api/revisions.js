@@ -43,8 +43,9 @@ export async function savePendingChange(api, change) {
   return data;
 }
 
-export async function discardPendingChange(api, id) {
-  await api.delete(`/content/${id}/pending-change`);
+/** Rejects with 'version_conflict' unless the pending change has this `savedAt`. */
+export async function discardPendingChange(api, id, savedAt) {
+  await api.delete(`/content/${id}/pending-change`, { params: { savedAt } });
 }
 
 /**

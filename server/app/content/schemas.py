@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 
 from pydantic import ConfigDict, Field, StringConstraints
 
-from app.schemas import ApiModel, Title
+from app.schemas import ApiModel, Timestamp, Title
 
 ContentType = Literal["protocol", "medication", "procedure", "checklist", "equipment", "sop"]
 Mode = Literal["medical", "operations"]
@@ -136,6 +136,6 @@ class ContentCreate(ContentSnapshot):
 class ContentUpdate(ContentSnapshot):
     version: PositiveInteger
     publication: Publication | None = None
-    discards_pending_change: bool = Field(
-        default=False, description="True when this save supersedes the item's pending change."
+    replaces_saved_at: Timestamp | None = Field(
+        default=None, description="savedAt of the pending change that this save supersedes."
     )

@@ -85,8 +85,14 @@ async def update_item(
     await begin_change(session, member.org_id)
     item = await get_item(session, member, item_id)
     check_version(item.version, request.version)
-    if request.discards_pending_change:
-        await session.execute(delete(PendingChange).where(PendingChange.content_item_id == item.id))
+    if request.replaces_saved_at:
+        # A newer pending change does not match, and is held by the new version.
+        await session.execute(
+            delete(PendingChange).where(
+                PendingChange.content_item_id == item.id,
+                PendingChange.saved_at == request.replaces_saved_at,
+            )
+        )
     # The admin has seen the whole item, and so its markers.
     item.removed_medication_links = []
     await save_items(session, member, [build_version(item, request, request.publication)])

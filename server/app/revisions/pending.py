@@ -71,14 +71,13 @@ async def store_pending_changes(
         session.add(change)
 
 
-async def discard_pending_change(session: AsyncSession, member: Member, item_id: UUID) -> None:
+async def discard_pending_change(
+    session: AsyncSession, member: Member, item_id: UUID, saved_at: datetime | None
+) -> None:
     changed_at = await begin_change(session, member.org_id)
     item = await get_item(session, member, item_id)
-    pending_change = await session.get(PendingChange, item.id)
-    # The change may have been published a moment ago, which must not look like a discard.
-    if pending_change is None:
-        raise _build_conflict_error(item_id)
-    await session.delete(pending_change)
+    # The change may have been published or replaced a moment ago.
+    await session.delete(check_reviewed(item, await session.get(PendingChange, item.id), saved_at))
     item.admin_updated_at = changed_at
 
 

@@ -1,7 +1,7 @@
 from typing import Annotated
 from uuid import UUID
 
-from fastapi import APIRouter, Path
+from fastapi import APIRouter, Path, Query
 
 from app.auth.dependencies import CurrentAdmin, CurrentMember
 from app.content.queries import get_item
@@ -20,6 +20,7 @@ from app.revisions.schemas import (
     RestoreRequest,
     RevisionResponse,
 )
+from app.schemas import Timestamp
 
 router = APIRouter(prefix="/content", tags=["revisions"])
 
@@ -66,9 +67,12 @@ async def save_pending_change(
 
 @router.delete("/{item_id}/pending-change", status_code=204)
 async def discard_pending_change(
-    item_id: UUID, admin: CurrentAdmin, session: DatabaseSession
+    item_id: UUID,
+    admin: CurrentAdmin,
+    session: DatabaseSession,
+    saved_at: Annotated[Timestamp | None, Query(alias="savedAt")] = None,
 ) -> None:
-    await pending.discard_pending_change(session, admin, item_id)
+    await pending.discard_pending_change(session, admin, item_id, saved_at)
 
 
 @router.post("/{item_id}/pending-change/publish")

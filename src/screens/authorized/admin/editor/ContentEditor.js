@@ -57,17 +57,9 @@ export function ContentEditor({
     closeSheet();
   }
 
-  /** Another admin's newer pending change is held by the server, not discarded. */
-  async function updateItem(api, fields) {
-    const discardsPendingChange =
-      editsPendingChange &&
-      (await fetchContentItem(api, id)).pendingChange?.savedAt ===
-        pendingChange.savedAt;
-    return updateContentItem(api, {
-      ...fields,
-      version,
-      discardsPendingChange,
-    });
+  function updateItem(api, fields) {
+    const replacesSavedAt = editsPendingChange ? pendingChange.savedAt : null;
+    return updateContentItem(api, { ...fields, version, replacesSavedAt });
   }
 
   function saveNow(snapshot, successMessage, publication) {

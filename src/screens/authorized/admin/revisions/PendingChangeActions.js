@@ -85,7 +85,7 @@ export function DiscardPendingButton({ item }) {
 
   async function discardChange() {
     const { error } = await action.run(api =>
-      discardPendingChange(api, item.id),
+      discardPendingChange(api, item.id, item.pendingChange.savedAt),
     );
     if (!error) {
       setIsConfirming(false);
