@@ -2,9 +2,9 @@ const HEADER_LINE_COUNT = 10;
 const MAX_TITLE_LINE_COUNT = 4;
 const MAX_HEADING_LENGTH = 80;
 const MIN_BOILERPLATE_PAGE_COUNT = 5;
-const BOILERPLATE_PAGE_SHARE = 0.08;
+const BOILERPLATE_PAGE_FRACTION = 0.08;
 const MIN_LISTING_LINE_COUNT = 8;
-const LISTING_LINE_SHARE = 0.55;
+const LISTING_LINE_FRACTION = 0.55;
 
 const PAGE_NUMBER_OR_DATE_PATTERN =
   /\bpage:?\s*\d+(\s*of\s*\d+)?|\b\d{1,2}\/\d{1,2}(\/\d{2,4})?/gi;
@@ -64,7 +64,7 @@ function isListingPage(lines) {
       .some(line => CONTENTS_HEADING_PATTERN.test(line)) ||
     leaderLineCount > lines.length / 3 ||
     (listingLineCount >= MIN_LISTING_LINE_COUNT &&
-      listingLineCount >= lines.length * LISTING_LINE_SHARE)
+      listingLineCount >= lines.length * LISTING_LINE_FRACTION)
   );
 }
 
@@ -89,7 +89,7 @@ export function* generatePageEntries({ id, pageTexts, outline }) {
   const outlineTitles = groupOutlineTitles(outline);
   const boilerplatePageCount = Math.max(
     MIN_BOILERPLATE_PAGE_COUNT,
-    pageTexts.length * BOILERPLATE_PAGE_SHARE,
+    pageTexts.length * BOILERPLATE_PAGE_FRACTION,
   );
   const pageCountByKey = new Map();
   let previousKeys = new Set();

@@ -136,7 +136,7 @@ function getNumeralPhrases(names) {
 /**
  * @param {string} query
  * @param {object} options
- * @param {(piece: string) => boolean} options.isKnownPiece False for a piece
+ * @param {(subword: string) => boolean} options.isKnownSubword False for a subword
  *   of a split word that cannot match. Each pattern left out saves index reads.
  * @param {boolean} [options.isAbbreviationPrefix] Treats an abbreviation as
  *   the start of a word too, as `par` is of `paramedic`.
@@ -144,7 +144,7 @@ function getNumeralPhrases(names) {
  */
 export function parseQuery(
   query,
-  { isKnownPiece, isAbbreviationPrefix = false },
+  { isKnownSubword, isAbbreviationPrefix = false },
 ) {
   const names = splitWords(query).map(word => word.name);
   if (names.length === 0) {
@@ -163,8 +163,8 @@ export function parseQuery(
       ...getEquivalentPatterns(name),
     ]),
     splits: getSplits(name)
-      .filter(pieces => pieces.every(isKnownPiece))
-      .map(pieces => pieces.join(' ')),
+      .filter(subwords => subwords.every(isKnownSubword))
+      .map(subwords => subwords.join(' ')),
   }));
   const literal = names.join(' ');
   const literals = removeDuplicates([

@@ -1,5 +1,5 @@
 import { parseQuery } from './parseQuery';
-import { listWordPieces } from './queryWords';
+import { listSubwords } from './queryWords';
 import { selectKnownWords, VOCABULARY_WORD_PATTERN } from './vocabulary';
 
 /**
@@ -11,10 +11,10 @@ import { selectKnownWords, VOCABULARY_WORD_PATTERN } from './vocabulary';
  * @returns {Promise<Matches | {matchCount: 0}>}
  */
 export async function searchWithFallback(database, query, search) {
-  const knownWords = await selectKnownWords(database, listWordPieces(query));
-  const isKnownPiece = piece =>
-    !VOCABULARY_WORD_PATTERN.test(piece) || knownWords.includes(piece);
-  const parsedQuery = parseQuery(query, { isKnownPiece });
+  const knownWords = await selectKnownWords(database, listSubwords(query));
+  const isKnownSubword = subword =>
+    !VOCABULARY_WORD_PATTERN.test(subword) || knownWords.includes(subword);
+  const parsedQuery = parseQuery(query, { isKnownSubword });
   if (!parsedQuery) {
     return { matchCount: 0 };
   }
@@ -23,7 +23,7 @@ export async function searchWithFallback(database, query, search) {
     return matches;
   }
   const prefixQuery = parseQuery(query, {
-    isKnownPiece,
+    isKnownSubword,
     isAbbreviationPrefix: true,
   });
   return prefixQuery.phrases[0] === parsedQuery.phrases[0]

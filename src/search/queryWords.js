@@ -119,7 +119,7 @@ export function getSplits(name) {
   ]);
 }
 
-/** Returns the pieces that the words of `query` can be split into. */
-export function listWordPieces(query) {
+/** Returns the subwords that the words of `query` can be split into. */
+export function listSubwords(query) {
   return splitWords(query).flatMap(word => getSplits(word.name).flat());
 }

@@ -17,7 +17,7 @@ const QUANTITY_PART_PATTERN =
 const SENTENCE_LINE_PATTERN =
   /(?:[.)]|\d) *\n\s*((?=•|[A-Z][A-Za-z]{3}|[A-Z]$)[^\n]*)$/;
 
-function tidyWhitespace(text) {
+function collapseWhitespace(text) {
   return text.replace(/(?:\. ?){4,}|_{4,}/g, ' ').replace(/\s+/g, ' ');
 }
 
@@ -53,7 +53,7 @@ function getTextBefore(text, offset) {
   const lineStart = SENTENCE_LINE_PATTERN.exec(
     context + text[offset],
   )?.[1].slice(0, -1);
-  const words = tidyWhitespace(lineStart ?? context)
+  const words = collapseWhitespace(lineStart ?? context)
     .trimStart()
     .split(' ')
     .reverse();
@@ -67,7 +67,7 @@ function getTextAfter(text, offset) {
   const [context] = text
     .slice(offset, contextEnd < 0 ? undefined : contextEnd)
     .split(BLOCK_SEPARATOR);
-  const words = tidyWhitespace(context).trimEnd().split(' ');
+  const words = collapseWhitespace(context).trimEnd().split(' ');
   const keptWords = takeWords(words, TRAILING_CHARACTER_COUNT);
   return keptWords.join(' ') + (keptWords.length < words.length ? '…' : '');
 }
@@ -105,19 +105,19 @@ export function highlightMatches(text, matcher) {
  * @returns {Segment[]}
  */
 export function buildSnippet(text, match, contextMatcher) {
-  const markContext = context =>
+  const highlightContext = context =>
     contextMatcher
       ? highlightMatches(context, contextMatcher)
       : [{ text: context, isMatch: false }].filter(segment => segment.text);
   if (!match) {
-    return markContext(getTextAfter(text.trimStart(), 0));
+    return highlightContext(getTextAfter(text.trimStart(), 0));
   }
   const tokens = tokenize(text, match);
   const { start } = tokens[0];
   const { end } = tokens[tokens.length - 1];
   return [
-    ...markContext(getTextBefore(text, start)),
-    { text: tidyWhitespace(text.slice(start, end)), isMatch: true },
-    ...markContext(getTextAfter(text, end)),
+    ...highlightContext(getTextBefore(text, start)),
+    { text: collapseWhitespace(text.slice(start, end)), isMatch: true },
+    ...highlightContext(getTextAfter(text, end)),
   ];
 }

@@ -1,17 +1,17 @@
 import { distance } from 'fastest-levenshtein';
 
 const MIN_WORD_LENGTH = 4;
-const MIN_SOUND_LENGTH = 6;
+const MIN_PHONETIC_LENGTH = 6;
 const MIN_OMISSION_LENGTH = 6;
-const UNFINISHED_WORD_COST = 0.4;
+const PREFIX_COST = 0.4;
 const FIRST_LETTER_COST = 0.4;
-const SOUND_COST = 0.9;
+const PHONETIC_COST = 0.9;
 
-/** One slip of the finger, or a spelling with the same sound, costs less than this. */
+/** One edit, or a spelling with the same phonetic key, costs less than this. */
 export const MAX_CORRECTION_COST = 1.5;
 
 /** Returns a key that phonetic and British spellings share with the right one. */
-function getSoundKey(word) {
+function getPhoneticKey(word) {
   return word
     .replace(/^p(?=[nst])/, '')
     .replace(/ph/g, 'f')
@@ -59,21 +59,21 @@ export function getMaxEditCount(word) {
 
 export const compareCosts = (first, second) => first.cost - second.cost;
 
-function getCost(word, soundKey, candidate) {
+function getCost(word, phoneticKey, candidate) {
   const extraLength = candidate.length - word.length;
   const editCount = extraLength > 3 ? Infinity : countEdits(word, candidate);
   const costs = [editCount];
   if (
-    word.length >= MIN_SOUND_LENGTH &&
+    word.length >= MIN_PHONETIC_LENGTH &&
     editCount <= Math.min(4, word.length / 2) &&
-    getSoundKey(candidate) === soundKey
+    getPhoneticKey(candidate) === phoneticKey
   ) {
-    costs.push(SOUND_COST + editCount / 8);
+    costs.push(PHONETIC_COST + editCount / 8);
   }
   if (extraLength > 0 && editCount > 1) {
     const prefixEditCount = countPrefixEdits(word, candidate);
     if (prefixEditCount <= (word.length > 7 ? 2 : 1)) {
-      costs.push(prefixEditCount + UNFINISHED_WORD_COST);
+      costs.push(prefixEditCount + PREFIX_COST);
     }
   }
   const isSameStart = word[0] === candidate[0] || word[0] === candidate[1];
@@ -90,12 +90,12 @@ export function isCorrectable(word) {
  * @returns {{word: string, cost: number}[]}
  */
 export function rankSpellings(word, candidates) {
-  const soundKey = getSoundKey(word);
+  const phoneticKey = getPhoneticKey(word);
   const maxCost = getMaxEditCount(word) + 0.5;
   const spellings = [];
   for (const candidate of new Set(candidates)) {
     const cost =
-      candidate === word ? Infinity : getCost(word, soundKey, candidate);
+      candidate === word ? Infinity : getCost(word, phoneticKey, candidate);
     if (cost <= maxCost) {
       spellings.push({ word: candidate, cost });
     }
