@@ -1,5 +1,5 @@
 /** Increment when the tables or the normalization change; the index is then rebuilt. */
-const FORMAT_VERSION = 7;
+const FORMAT_VERSION = 1;
 
 // The id of a page entry is `pageSetId << 32 | isListing << 16 | page`, and that
 // of a record entry is below 1 << 32. So a query can filter and count thousands
