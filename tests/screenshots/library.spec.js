@@ -154,7 +154,8 @@ test('first sync', async ({ page, app }) => {
   await expect(page.getByText('Library not downloaded yet')).toBeVisible();
   await app.capture('home-first-sync-failed');
   await page.unroute('**/sync*');
-  await getButton(page, 'Try again').click();
+  // The live socket may start the retry first, which removes the "Try again" button.
+  await app.relaunch();
   await expect(page.getByText('Downloading PDFs and pictures')).toBeVisible();
   await app.capture('home-first-sync');
 });
