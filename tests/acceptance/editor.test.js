@@ -10,8 +10,8 @@ import {
   buildProtocol,
   createOrganization,
   generatePdf,
-  renderApp,
 } from '../support';
+import { createEditorHelpers, waitForHome } from '../support/editor';
 import { fillField, pressButton, pressControl } from '../support/interactions';
 
 let admin;
@@ -20,15 +20,9 @@ beforeEach(async () => {
   ({ admin } = await createOrganization());
 });
 
-const createItem = item => admin.sendRequest('POST', '/content', item);
-const fetchItem = ({ id }) => admin.sendRequest('GET', `/content/${id}`);
-const fetchLibrary = () => admin.sendRequest('GET', '/sync');
-
-async function openEditor(params, routeName = 'ContentEditor') {
-  const device = await renderApp({ account: admin });
-  await device.navigate(routeName, params);
-  return device;
-}
+const { createItem, fetchItem, fetchLibrary, openEditor } = createEditorHelpers(
+  () => admin,
+);
 
 async function editDose(dose) {
   await pressButton(/^Edit dose/);
@@ -36,8 +30,6 @@ async function editDose(dose) {
   await pressButton('Done');
   await screen.findByText(new RegExp(`^${dose} mg/kg`));
 }
-
-const waitForHome = () => screen.findByRole('tab', { name: 'Home' });
 
 test('an offline save shows a message and keeps the form', async () => {
   const device = await openEditor({ type: 'sop', mode: 'operations' });
